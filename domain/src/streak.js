@@ -1,0 +1,38 @@
+import { addDays } from './localDate.js';
+
+/** Returns the distinct local dates with a completed FlowSession or a DailySignal, ascending. */
+export function listActiveDates({ flowSessions, dailySignals }) {
+  const flowDates = flowSessions
+    .filter((session) => session.state === 'completed')
+    .map((session) => session.localDate);
+  const signalDates = dailySignals.map((signal) => signal.date);
+  return [...new Set([...flowDates, ...signalDates])].sort();
+}
+
+/** Counts consecutive active dates up to `localDate`, which breaks a streak only once it has ended. */
+export function calculateStreak({ activeDates, localDate }) {
+  const activeDateSet = new Set(activeDates);
+  let date = activeDateSet.has(localDate) ? localDate : addDays(localDate, -1);
+  // After westward travel, the newest active date can be later than localDate.
+  while (activeDateSet.has(addDays(date, 1))) date = addDays(date, 1);
+
+  let dayCount = 0;
+  while (activeDateSet.has(date)) {
+    dayCount += 1;
+    date = addDays(date, -1);
+  }
+  return dayCount;
+}
+
+/** Returns the longest run of consecutive dates in `activeDates`, which is distinct and ascending. */
+export function calculateLongestStreak(activeDates) {
+  let maxDayCount = 0;
+  let dayCount = 0;
+  let expectedDate = null;
+  for (const date of activeDates) {
+    dayCount = date === expectedDate ? dayCount + 1 : 1;
+    maxDayCount = Math.max(maxDayCount, dayCount);
+    expectedDate = addDays(date, 1);
+  }
+  return maxDayCount;
+}

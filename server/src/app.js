@@ -1,0 +1,48 @@
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { registerAccountRoutes } from './account/routes.js';
+import { registerAiRoutes } from './ai/routes.js';
+import { registerAuthentication } from './auth/authentication.js';
+import { registerAuthRoutes } from './auth/routes.js';
+import { registerBillingRoutes } from './billing/routes.js';
+import { registerCircleRoutes } from './circles/routes.js';
+import { registerHealthRoutes } from './health/routes.js';
+import { handleError, handleNotFound } from './http/errors.js';
+import { registerPulseRoutes } from './pulse/routes.js';
+import { registerSyncRoutes } from './sync/routes.js';
+
+const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
+
+const OPENAPI_DOCUMENT = {
+  info: { title: 'Leeward API', version: '1.0.0' },
+  components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+  security: [{ sessionToken: [] }],
+};
+
+/** Builds the Fastify app over `services`. The caller listens, and closes the services. */
+export function buildApp(services) {
+  const app = Fastify({ loggerInstance: services.logger, bodyLimit: DEFAULT_BODY_LIMIT_BYTES });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleNotFound);
+  registerAuthentication(app, services);
+
+  app.register(swagger, { openapi: OPENAPI_DOCUMENT, transform: jsonSchemaTransform });
+  app.get('/openapi.json', { config: { isPublic: true } }, async () => app.swagger());
+
+  app.register(registerHealthRoutes, { services });
+  app.register(registerAuthRoutes, { services });
+  app.register(registerSyncRoutes, { services });
+  app.register(registerAccountRoutes, { services });
+  app.register(registerPulseRoutes, { services });
+  app.register(registerBillingRoutes, { services });
+  app.register(registerAiRoutes, { services });
+  app.register(registerCircleRoutes, { services });
+  return app;
+}

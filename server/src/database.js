@@ -1,0 +1,56 @@
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+const CONNECTION_TIMEOUT_MS = 5000;
+const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+
+// Rows use the representations of domain/: `YYYY-MM-DD` dates, ISO 8601 instants and numbers.
+const types = new pg.TypeOverrides();
+const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+types.setTypeParser(DATE, String);
+types.setTypeParser(INT8, Number);
+types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+
+export function createDatabase({ databaseUrl, poolSize, logger }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: poolSize,
+    types,
+  });
+  // An "error" event without a listener ends the process. The pool replaces the connection.
+  const logConnectionError = (error) => logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+/** Calls `operation(client)` in a transaction, which rolls back if `operation` rejects. */
+export async function runInTransaction(database, operation) {
+  const client = await database.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await operation(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK');
+    throw error;
+  } finally {
+    client.release();
+  }
+}
+
+/** Applies pending migrations. Instances that start together wait for each other. */
+export async function migrateDatabase({ databaseUrl, logger }) {
+  await runner({
+    databaseUrl,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    migrationsTable: 'migrations',
+    advisoryLockMode: 'wait',
+    log: (message) => logger.debug(message),
+  });
+}

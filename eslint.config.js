@@ -75,6 +75,7 @@ export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '{.,dev}/{ios,android}', 'screenshots', 'test-results']),
   expoConfig,
   {
+    languageOptions: { ecmaVersion: 'latest' },
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       eqeqeq: 'error',

@@ -38,3 +38,18 @@ export function addMilliseconds(instant, durationMs) {
 export function getElapsedMs(startInstant, endInstant) {
   return Date.parse(endInstant) - Date.parse(startInstant);
 }
+
+/** Returns the `HH:mm` time of `instant` in the time zone of the device. */
+export function getLocalTime(instant) {
+  return dayjs(instant).format('HH:mm');
+}
+
+/** Returns the instant at which the device's clock shows `date` and `time`. */
+export function getInstant({ date, time }) {
+  return dayjs(`${date}T${time}`).toISOString();
+}
+
+/** Adds minutes to an `HH:mm` time, wrapping at midnight. */
+export function addMinutes(time, minuteCount) {
+  return addMilliseconds(`2000-01-01T${time}:00Z`, minuteCount * MINUTE_MS).slice(11, 16);
+}

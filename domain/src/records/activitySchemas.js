@@ -50,3 +50,12 @@ export const dailySignalSchema = z
   })
   // The date is the id, so that two phones write the same record for the same day.
   .refine(({ id, date }) => id === date, { path: ['id'], error: 'must equal date' });
+
+/** The state of a running Panic Flow, which stays on the phone so that a launch can resume it. */
+export const activeFlowSchema = z.object({
+  session: flowSessionSchema,
+  timer: z
+    .object({ durationMs: z.int(), accumulatedMs: z.int(), resumedAt: instantSchema.nullable() })
+    .nullable(),
+  updatedAt: instantSchema,
+});

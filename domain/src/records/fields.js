@@ -7,11 +7,7 @@ import {
   MAX_PHONE_NUMBER_LENGTH,
 } from '../limits.js';
 import { parsePhoneNumber } from '../phoneNumber.js';
-
-// PostgreSQL stores neither U+0000 nor an unpaired surrogate.
-function isStorableText(text) {
-  return !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
-}
+import { isStorableText } from '../storableText.js';
 
 /** Returns a schema for trimmed, non-empty text of at most `maxLength` UTF-16 code units. */
 export function createTextSchema(maxLength) {

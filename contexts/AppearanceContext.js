@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+
+export const AppearanceContext = createContext(null);
+
+/** Returns `{ colors, isDark, background }`. */
+export function useAppearance() {
+  return use(AppearanceContext);
+}

@@ -1,0 +1,13 @@
+import { AppState } from 'react-native';
+
+export function createAppStateService() {
+  return {
+    /** Returns "active", "inactive" or "background". */
+    getStatus: () => AppState.currentState,
+
+    subscribe(listener) {
+      const subscription = AppState.addEventListener('change', listener);
+      return () => subscription.remove();
+    },
+  };
+}

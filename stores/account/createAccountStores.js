@@ -1,0 +1,3 @@
+export function createAccountStores({ services }) {
+  return { api: { sendRequest: services.apiClient.sendRequest } };
+}

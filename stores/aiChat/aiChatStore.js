@@ -1,0 +1,3 @@
+export function createAiChatStore() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AccountTask() {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen, TabHeader } from '../ui';
+
+export function AiChatScreen() {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('tabs.AiChat')} />} />;
+}

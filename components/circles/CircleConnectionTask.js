@@ -1,0 +1,3 @@
+export function CircleConnectionTask() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AwardTask() {
+  return null;
+}

@@ -1,0 +1,41 @@
+import { useStores } from '../../contexts/StoresContext';
+import { useIsAppLocked } from '../../stores/deviceHooks';
+import { useIsHistoryLoaded } from '../../stores/recordHooks';
+import { LockScreen } from '../settings/LockScreen';
+import { Column, Screen, Skeleton } from '../ui';
+import { SheetVisibilityContext } from '../ui/SheetHost';
+import { ErrorBoundary } from './ErrorBoundary';
+import { ErrorScreen } from './ErrorScreen';
+
+function PrivateContent({ children }) {
+  const isLocked = useIsAppLocked();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const { accountId } = useStores();
+
+  // Locked content is hidden but stays mounted, so that a half-written form survives the lock.
+  return (
+    <>
+      {isLocked && <LockScreen />}
+      <SheetVisibilityContext value={!isLocked}>
+        <Column key={accountId} isFlexible style={isLocked && { display: 'none' }}>
+          {isHistoryLoaded ? (
+            children
+          ) : (
+            <Screen>
+              <Skeleton heights={[52, 230, 120, 140]} />
+            </Screen>
+          )}
+        </Column>
+      </SheetVisibilityContext>
+    </>
+  );
+}
+
+/** Wraps every screen of the root stack. A private screen mounts anew for each account. */
+export function ScreenGuard({ isPublic, children }) {
+  return (
+    <ErrorBoundary renderFallback={(retry) => <ErrorScreen onRetry={retry} />}>
+      {isPublic ? children : <PrivateContent>{children}</PrivateContent>}
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,123 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import {
+  Icon,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  Text,
+  Touchable,
+  useOpenPanicFlow,
+  useStyles,
+} from '../ui';
+
+const TAB_ICONS = {
+  Home: 'home',
+  AiChat: 'message-circle',
+  Journey: 'map',
+  Circles: 'users',
+  Profile: 'user',
+};
+
+function PanicFlowShortcut() {
+  const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
+  const openPanicFlow = useOpenPanicFlow();
+  return (
+    <Touchable label={t('startPanicFlow')} onPress={openPanicFlow} style={styles.shortcut}>
+      <Icon name="wind" size={18} color="onPrimary" />
+      <Text
+        variant="bodyStrong"
+        color="onPrimary"
+        maxFontSizeMultiplier={1.5}
+        style={styles.shortcutLabel}
+      >
+        {t('startPanicFlow')}
+      </Text>
+      <Icon name="arrow-right" size={18} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+function TabButton({ routeName, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
+  const color = isSelected ? 'text' : 'textSecondary';
+  const label = t(`tabs.${routeName}`);
+  return (
+    <Touchable
+      label={label}
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Icon name={TAB_ICONS[routeName]} size={22} color={color} />
+      <Text
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        color={color}
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        style={styles.tabLabel}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles(buildStyles);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isKeyboardVisible) return null;
+
+  const selectedName = state.routes[state.index].name;
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+      {selectedName !== 'Home' && <PanicFlowShortcut />}
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }) => (
+          <TabButton
+            key={key}
+            routeName={name}
+            isSelected={name === selectedName}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const buildStyles = (colors) => ({
+  bar: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: 14,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  shortcut: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.primary,
+  },
+  shortcutLabel: { flex: 1, fontSize: 14 },
+  tabs: { flexDirection: 'row' },
+  tab: {
+    flex: 1,
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.tile,
+  },
+  selectedTab: { backgroundColor: colors.surfaceSecondary },
+  tabLabel: { fontSize: 12, lineHeight: 16 },
+});

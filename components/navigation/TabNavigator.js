@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useMemo } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './ErrorBoundary';
+import { ErrorScreen } from './ErrorScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+function TabScreenLayout({ children }) {
+  const insets = useSafeAreaInsets();
+  // The tab bar covers the bottom inset.
+  const screenInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return (
+    <SafeAreaInsetsContext value={screenInsets}>
+      <ErrorBoundary renderFallback={(retry) => <ErrorScreen onRetry={retry} />}>
+        {children}
+      </ErrorBoundary>
+    </SafeAreaInsetsContext>
+  );
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Home" getComponent={() => require('../home/HomeScreen').HomeScreen} />
+      <Tab.Screen
+        name="AiChat"
+        getComponent={() => require('../aiChat/AiChatScreen').AiChatScreen}
+      />
+      <Tab.Screen
+        name="Journey"
+        getComponent={() => require('../journey/JourneyScreen').JourneyScreen}
+      />
+      <Tab.Screen
+        name="Circles"
+        getComponent={() => require('../circles/CirclesScreen').CirclesScreen}
+      />
+      <Tab.Screen
+        name="Profile"
+        getComponent={() => require('../settings/ProfileScreen').ProfileScreen}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  BrandMark,
+  Button,
+  Column,
+  LandscapeBackdrop,
+  Row,
+  Screen,
+  SPACING,
+  Text,
+  useIsTallWindow,
+  useOpenPanicFlow,
+} from '../ui';
+
+export function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation('onboarding');
+  const openPanicFlow = useOpenPanicFlow();
+  const isTall = useIsTallWindow();
+
+  const footer = (
+    <>
+      <Button label={t('welcome.startPanicFlow')} icon="wind" onPress={openPanicFlow} />
+      <Button
+        label={t('welcome.setUp')}
+        variant="secondary"
+        onPress={() => navigation.navigate('Onboarding')}
+      />
+      <Button
+        label={t('welcome.signIn')}
+        variant="plain"
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </>
+  );
+  return (
+    <LandscapeBackdrop horizonRatio={0.58}>
+      <Screen footer={footer}>
+        <Row style={styles.brand}>
+          <BrandMark size={28} />
+          <Text variant="heading">{t('common:appName')}</Text>
+        </Row>
+        <Column gap="lg" style={isTall && styles.tallIntroduction}>
+          <Text variant="display" role="heading" style={isTall && styles.tallTitle}>
+            {t('welcome.title')}
+          </Text>
+          <Text color="textSecondary" style={styles.subtitle}>
+            {t('welcome.subtitle')}
+          </Text>
+        </Column>
+      </Screen>
+    </LandscapeBackdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { marginTop: SPACING.lg },
+  tallIntroduction: { marginTop: 44 },
+  tallTitle: { fontSize: 46, lineHeight: 50 },
+  subtitle: { fontSize: 18, lineHeight: 26 },
+});

@@ -1,0 +1,3 @@
+export const onboardingRoutes = [
+  { name: 'Welcome', isPublic: true, getComponent: () => require('./WelcomeScreen').WelcomeScreen },
+];

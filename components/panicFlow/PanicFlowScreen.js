@@ -1,0 +1,33 @@
+import { getCurrentStep } from '@leeward/domain/panicFlow';
+import { useWakeLock } from '../common/useWakeLock';
+import { LandscapeBackdrop, useBackButton, useGoBack } from '../ui';
+import { BreathingStep } from './BreathingStep';
+import { NextMenu } from './NextMenu';
+import { OutcomeStep } from './OutcomeStep';
+import { ResetStep } from './ResetStep';
+import { TriggerStep } from './TriggerStep';
+import { usePanicFlow } from './usePanicFlow';
+import { WaveStep } from './WaveStep';
+
+export function PanicFlowScreen({ navigation, route }) {
+  const { flow, actions } = usePanicFlow({ navigation, route });
+  useBackButton(useGoBack());
+  useWakeLock();
+
+  if (!flow) return <LandscapeBackdrop hasSun={false} />;
+  if (flow.session.state === 'completed') {
+    return <NextMenu session={flow.session} onRestart={actions.restartFlow} />;
+  }
+  switch (getCurrentStep(flow)) {
+    case 'breathe':
+      return <BreathingStep flow={flow} actions={actions} />;
+    case 'wave':
+      return <WaveStep flow={flow} actions={actions} />;
+    case 'triggers':
+      return <TriggerStep flow={flow} actions={actions} />;
+    case 'reset':
+      return <ResetStep flow={flow} actions={actions} />;
+    default:
+      return <OutcomeStep flow={flow} actions={actions} />;
+  }
+}

@@ -1,0 +1,96 @@
+import { canCompleteStep } from '@leeward/domain/panicFlow';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePreferences, useProfile } from '../../stores/recordHooks';
+import { useWhyVideo } from '../../stores/whyVideo/useWhyVideo';
+import { ExerciseHeading } from '../common/ExerciseHeading';
+import { TimerControls } from '../common/TimerControls';
+import { useAnnouncement } from '../common/useAnnouncement';
+import { useTimer } from '../common/useTimer';
+import {
+  Button,
+  Column,
+  IntensitySlider,
+  LANDSCAPE_PALETTES,
+  LandscapeBackdrop,
+  Screen,
+  SPACING,
+  useAppearance,
+} from '../ui';
+import { FlowHeader } from './FlowHeader';
+import { WaveAnimation } from './WaveAnimation';
+
+const GUIDANCE_INTERVAL_SEC = 15;
+
+function useWaveGuidance({ elapsedSec, hasEnded }) {
+  const { t } = useTranslation('panicFlow');
+  const { focus } = useProfile();
+  const { coachingStyle } = usePreferences();
+  if (hasEnded) return t('wave.ended');
+  const lines = t(`wave.guidance.${focus}.${coachingStyle}`, { returnObjects: true });
+  return lines[Math.floor(elapsedSec / GUIDANCE_INTERVAL_SEC) % lines.length];
+}
+
+export function WaveStep({ flow, actions }) {
+  const { t } = useTranslation('panicFlow');
+  const navigation = useNavigation();
+  const { layers } = LANDSCAPE_PALETTES[useAppearance().background];
+  const whyVideo = useWhyVideo();
+  const [hasPressedNext, setHasPressedNext] = useState(false);
+  const countdown = useTimer(flow.timer, actions.completeStep);
+  const guidance = useWaveGuidance(countdown);
+  const ratingHint = hasPressedNext && !canCompleteStep(flow) ? t('wave.ratingNeeded') : null;
+  useAnnouncement(ratingHint ?? guidance);
+
+  function handleNext() {
+    setHasPressedNext(true);
+    actions.completeStep();
+  }
+
+  const footer = (
+    <TimerControls
+      countdown={countdown}
+      hasSound={false}
+      onToggle={actions.toggleTimer}
+      onExtend={actions.extendTimer}
+      onNext={handleNext}
+    />
+  );
+  return (
+    <LandscapeBackdrop horizonRatio={0.51} hasSun={false}>
+      <Screen header={<FlowHeader step="wave" />} footer={footer} contentStyle={styles.content}>
+        <View style={styles.heading}>
+          <ExerciseHeading title={t('wave.title')} subtitle={guidance} isCentered />
+        </View>
+        <WaveAnimation countdown={countdown} layerColors={layers} />
+        <Column gap="sm" style={[styles.panel, { backgroundColor: layers[3] }]}>
+          {whyVideo && (
+            <Button
+              label={t('next.why.title')}
+              icon="play"
+              variant="secondary"
+              isCompact
+              onPress={() => navigation.navigate('WhyPlayer')}
+            />
+          )}
+          <IntensitySlider
+            label={t('wave.question')}
+            hint={ratingHint}
+            minLabel={t('intensity.min')}
+            maxLabel={t('intensity.max')}
+            value={flow.session.intensityStart}
+            onChange={(intensityStart) => actions.saveAnswers({ intensityStart })}
+          />
+        </Column>
+      </Screen>
+    </LandscapeBackdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingHorizontal: 0, paddingBottom: 0 },
+  heading: { paddingHorizontal: SPACING.screen },
+  panel: { marginTop: -1, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,3 @@
+export function ReminderTask() {
+  return null;
+}

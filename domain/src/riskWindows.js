@@ -1,0 +1,72 @@
+import { addMinutes, getLocalHour } from './localDate.js';
+
+export const MIN_RECORDED_DATE_COUNT = 14;
+const HOURS_PER_DAY = 24;
+const HIGH_CRAVING = 7;
+const RISK_SHARE_MULTIPLIER = 1.5;
+const REMINDER_LEAD_MINUTES = 15;
+
+/**
+ * Returns the inputs of `findRiskHours`. An event is a session in any state, or a check-in with a
+ * craving of at least HIGH_CRAVING, and counts at the local hour at which it was recorded.
+ */
+export function countRiskEvents({ flowSessions, dailySignals }) {
+  const hourlyEventCounts = Array(HOURS_PER_DAY).fill(0);
+  const recordedDates = new Set();
+  for (const { startedAt, utcOffsetMinutes, localDate } of flowSessions) {
+    recordedDates.add(localDate);
+    hourlyEventCounts[getLocalHour({ instant: startedAt, utcOffsetMinutes })] += 1;
+  }
+  for (const { createdAt, utcOffsetMinutes, date, craving } of dailySignals) {
+    recordedDates.add(date);
+    if (craving >= HIGH_CRAVING) {
+      hourlyEventCounts[getLocalHour({ instant: createdAt, utcOffsetMinutes })] += 1;
+    }
+  }
+  return { hourlyEventCounts, recordedDateCount: recordedDates.size };
+}
+
+/**
+ * Returns the ascending hours 0–23 whose share of events is at least 1.5 times the average hourly
+ * share, or null when `recordedDateCount` is below MIN_RECORDED_DATE_COUNT.
+ */
+export function findRiskHours({ hourlyEventCounts, recordedDateCount }) {
+  if (recordedDateCount < MIN_RECORDED_DATE_COUNT) return null;
+  const totalCount = hourlyEventCounts.reduce((sum, count) => sum + count, 0);
+  if (totalCount === 0) return [];
+  const minCount = (RISK_SHARE_MULTIPLIER * totalCount) / HOURS_PER_DAY;
+  return hourlyEventCounts.flatMap((count, hour) => (count >= minCount ? [hour] : []));
+}
+
+function addHours(hour, hourCount) {
+  return (hour + hourCount + HOURS_PER_DAY) % HOURS_PER_DAY;
+}
+
+/**
+ * Joins adjacent risk hours into `{ startHour, endHour, eventCount }`, highest `eventCount` first.
+ * `endHour` is exclusive, and a window can cross midnight. Returns null when `findRiskHours` does.
+ */
+export function findRiskWindows({ hourlyEventCounts, recordedDateCount }) {
+  const riskHours = findRiskHours({ hourlyEventCounts, recordedDateCount });
+  if (riskHours === null) return null;
+
+  function buildWindow(startHour) {
+    let endHour = startHour;
+    let eventCount = 0;
+    while (riskHours.includes(endHour)) {
+      eventCount += hourlyEventCounts[endHour];
+      endHour = addHours(endHour, 1);
+    }
+    return { startHour, endHour, eventCount };
+  }
+
+  return riskHours
+    .filter((hour) => !riskHours.includes(addHours(hour, -1)))
+    .map(buildWindow)
+    .sort((first, second) => second.eventCount - first.eventCount);
+}
+
+/** Returns the `HH:mm` time that is REMINDER_LEAD_MINUTES before a risk window starts. */
+export function getRiskReminderTime({ startHour }) {
+  return addMinutes('00:00', startHour * 60 - REMINDER_LEAD_MINUTES);
+}

@@ -6,9 +6,11 @@ import account from './locales/en/account.json';
 import aiChat from './locales/en/aiChat.json';
 import circles from './locales/en/circles.json';
 import dailySignal from './locales/en/dailySignal.json';
+import guidance from './locales/en/guidance.json';
 import home from './locales/en/home.json';
 import journey from './locales/en/journey.json';
 import library from './locales/en/library.json';
+import mentorQuotes from './locales/en/mentorQuotes.json';
 import onboarding from './locales/en/onboarding.json';
 import panicFlow from './locales/en/panicFlow.json';
 import premium from './locales/en/premium.json';
@@ -37,9 +39,11 @@ i18n.init({
       aiChat,
       circles,
       dailySignal,
+      guidance,
       home,
       journey,
       library,
+      mentorQuotes,
       onboarding,
       panicFlow,
       premium,

@@ -1,1 +1,3 @@
-export const dailySignalRoutes = [];
+export const dailySignalRoutes = [
+  { name: 'DailySignal', getComponent: () => require('./DailySignalScreen').DailySignalScreen },
+];

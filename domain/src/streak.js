@@ -36,3 +36,10 @@ export function calculateLongestStreak(activeDates) {
   }
   return maxDayCount;
 }
+
+/** Returns `{ date, isActive }` for each of the seven dates that end at `localDate`, ascending. */
+export function listWeekActivity({ activeDates, localDate }) {
+  return [-6, -5, -4, -3, -2, -1, 0]
+    .map((dayOffset) => addDays(localDate, dayOffset))
+    .map((date) => ({ date, isActive: activeDates.includes(date) }));
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useDailySignal } from '../../stores/dailySignal/useDailySignal';
+import { useLocalDate } from '../../stores/deviceHooks';
+import { FocusResult } from './FocusResult';
+import { SignalForm } from './SignalForm';
+
+export function DailySignalScreen() {
+  const localDate = useLocalDate();
+  // An edit keeps its date, so that saving it after midnight does not check in for the new day.
+  const [editedDate, setEditedDate] = useState(null);
+  const date = editedDate ?? localDate;
+  const { signal, saveAnswers, toggleFocusDone } = useDailySignal(date);
+
+  function handleSubmit(answers) {
+    saveAnswers(answers);
+    setEditedDate(null);
+  }
+
+  if (!signal || editedDate) {
+    return <SignalForm date={date} signal={signal} onSubmit={handleSubmit} />;
+  }
+  return (
+    <FocusResult
+      signal={signal}
+      onToggleDone={toggleFocusDone}
+      onEdit={() => setEditedDate(date)}
+    />
+  );
+}

@@ -64,6 +64,9 @@ export const PRESET_IDS = {
     'racing_heart',
     'short_breath',
     'upset_stomach',
+    'racing_thoughts',
+    'irritable',
+    'isolating',
   ],
   warningSigns: [
     'tight_chest',

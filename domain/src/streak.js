@@ -1,5 +1,8 @@
 import { addDays } from './localDate.js';
 
+// A current streak includes today or yesterday or, after westward travel, a date up to two days ahead.
+const CURRENT_STREAK_DAY_OFFSETS = [0, -1, 1, 2];
+
 /** Returns the distinct local dates with a completed FlowSession or a DailySignal, ascending. */
 export function listActiveDates({ flowSessions, dailySignals }) {
   const flowDates = flowSessions
@@ -12,8 +15,10 @@ export function listActiveDates({ flowSessions, dailySignals }) {
 /** Counts consecutive active dates up to `localDate`, which breaks a streak only once it has ended. */
 export function calculateStreak({ activeDates, localDate }) {
   const activeDateSet = new Set(activeDates);
-  let date = activeDateSet.has(localDate) ? localDate : addDays(localDate, -1);
-  // After westward travel, the newest active date can be later than localDate.
+  let date = CURRENT_STREAK_DAY_OFFSETS.map((dayOffset) => addDays(localDate, dayOffset)).find(
+    (other) => activeDateSet.has(other),
+  );
+  if (!date) return 0;
   while (activeDateSet.has(addDays(date, 1))) date = addDays(date, 1);
 
   let dayCount = 0;

@@ -1,7 +1,19 @@
-import { useTranslation } from 'react-i18next';
-import { Screen, TabHeader } from '../ui';
+import { getLocalDate } from '@leeward/domain/localDate';
+import { useNow } from '../../stores/deviceHooks';
+import { useProfile } from '../../stores/recordHooks';
+import { StorageBanner } from '../common/StorageBanner';
+import { Screen } from '../ui';
+import { HomeHeader } from './HomeHeader';
+import { MemberHome } from './MemberHome';
+import { SupporterHome } from './SupporterHome';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Home')} />} />;
+  const now = useNow();
+  const { role } = useProfile();
+  return (
+    <Screen header={<HomeHeader now={now} />}>
+      <StorageBanner />
+      {role === 'supporter' ? <SupporterHome /> : <MemberHome localDate={getLocalDate(now)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../stores/recordHooks';
+import { CommunityPulse } from '../common/CommunityPulse';
+import { WidgetSuggestion } from '../common/WidgetSuggestion';
+import { DRAWINGS, useOpenPanicFlow } from '../ui';
+import { HeroCard } from './HeroCard';
+import { ProgressCards } from './ProgressCards';
+import { PromptCard } from './PromptCard';
+import { Shortcuts } from './Shortcuts';
+import { TodayCard } from './TodayCard';
+
+export function MemberHome({ localDate }) {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const openPanicFlow = useOpenPanicFlow();
+  const { onboardingCompletedAt } = useProfile();
+  return (
+    <>
+      <HeroCard
+        overline={t('help.overline')}
+        title={t('help.title')}
+        icon="wind"
+        actionLabel={t('common:startPanicFlow')}
+        onPress={openPanicFlow}
+      />
+      {!onboardingCompletedAt && (
+        <PromptCard
+          overline={t('setUp.overline')}
+          title={t('setUp.title')}
+          actionLabel={t('setUp.action')}
+          drawing={DRAWINGS.path}
+          onPress={() => navigation.navigate('Onboarding')}
+        />
+      )}
+      <TodayCard localDate={localDate} />
+      <ProgressCards localDate={localDate} />
+      <CommunityPulse />
+      <WidgetSuggestion />
+      <Shortcuts />
+    </>
+  );
+}

@@ -1,1 +1,3 @@
-export const safetyPlanRoutes = [];
+export const safetyPlanRoutes = [
+  { name: 'SafetyPlan', getComponent: () => require('./SafetyPlanScreen').SafetyPlanScreen },
+];

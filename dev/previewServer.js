@@ -1,31 +1,39 @@
-// Serves the exported preview and the API on one port, over a temporary database.
+// Serves the exported preview, the API and Playwright's routes on loopback, over a temporary database.
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { buildApp } from '@leeward/server/app';
-import { parseConfig } from '@leeward/server/config';
-import { migrateDatabase } from '@leeward/server/database';
-import { closeServices, createServices } from '@leeward/server/services';
+import { startSession } from '@leeward/server/auth/sessionService';
 import closeWithGrace from 'close-with-grace';
 import { createTemporaryDatabase } from './database.js';
+import { registerAiTestRoutes } from './features/ai.js';
+import { registerBillingTestRoutes } from './features/billing.js';
+import { registerCircleTestRoutes } from './features/circles.js';
+import { seedRecords } from './seedRecords.js';
+import { startServerWithStandIns } from './standInServer.js';
 
-const port = Number(process.env.PREVIEW_PORT);
-const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-const services = createServices(
-  parseConfig({
-    DATABASE_URL: databaseUrl,
-    SMTP_URL: 'smtp://127.0.0.1:2525',
-    MAIL_FROM: 'hello@leeward.example',
-    SUPPORT_EMAIL: 'support@leeward.example',
-    PUBLIC_URL: `http://127.0.0.1:${port}`,
-    LOG_LEVEL: 'error',
-  }),
-);
-await migrateDatabase({ databaseUrl, logger: services.logger });
+const SEED_BODY_LIMIT_BYTES = 16 * 1024 * 1024;
 
-async function registerPreviewRoutes(app) {
+const latestMailByAddress = new Map();
+
+async function registerAccountTestRoutes(app, { services }) {
+  app.get('/dev/mail', async ({ query }) => latestMailByAddress.get(query.to) ?? null);
+
+  app.post('/dev/sessions', { bodyLimit: SEED_BODY_LIMIT_BYTES }, async ({ body }) => {
+    const { email, deviceName, records } = body;
+    const session = await startSession(services, { email, deviceName, deviceId: randomUUID() });
+    await seedRecords(services, { userId: session.userId, records });
+    return session;
+  });
+}
+
+async function registerPreviewRoutes(app, { services }) {
   app.addHook('onRoute', (route) => {
     route.config = { ...route.config, isPublic: true };
   });
+  app.register(registerAccountTestRoutes, { services });
+  app.register(registerBillingTestRoutes, { services });
+  app.register(registerAiTestRoutes, { services });
+  app.register(registerCircleTestRoutes, { services });
   await app.register(fastifyStatic, {
     root: path.join(import.meta.dirname, 'dist'),
     wildcard: false,
@@ -33,12 +41,16 @@ async function registerPreviewRoutes(app) {
   app.get('/*', (request, reply) => reply.sendFile('index.html'));
 }
 
-const app = buildApp(services);
-app.register(registerPreviewRoutes);
-console.log(`Preview: ${await app.listen({ host: '127.0.0.1', port })}`);
+const port = process.env.PREVIEW_PORT;
+const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+const { url, stopServer } = await startServerWithStandIns({
+  environment: { DATABASE_URL: databaseUrl, PORT: port, PUBLIC_URL: `http://127.0.0.1:${port}` },
+  onMail: (mail) => latestMailByAddress.set(mail.to, mail),
+  extendApp: (app, services) => app.register(registerPreviewRoutes, { services }),
+});
+console.log(`Preview: ${url}`);
 
 closeWithGrace(async () => {
-  await app.close();
-  await closeServices(services);
+  await stopServer();
   await dropDatabase();
 });

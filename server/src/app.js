@@ -1,3 +1,4 @@
+import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import {
@@ -17,6 +18,8 @@ import { registerPulseRoutes } from './pulse/routes.js';
 import { registerSyncRoutes } from './sync/routes.js';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
+// The time that a client has to send its whole request.
+const REQUEST_TIMEOUT_MS = 120_000;
 
 const OPENAPI_DOCUMENT = {
   info: { title: 'Leeward API', version: '1.0.0' },
@@ -26,13 +29,24 @@ const OPENAPI_DOCUMENT = {
 
 /** Builds the Fastify app over `services`. The caller listens, and closes the services. */
 export function buildApp(services) {
-  const app = Fastify({ loggerInstance: services.logger, bodyLimit: DEFAULT_BODY_LIMIT_BYTES });
+  const app = Fastify({
+    loggerInstance: services.logger,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: services.config.TRUSTED_PROXIES,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
+  app.addHook('onReady', () => services.eventBus.startListening());
+  // Without this header, a phone's HTTP cache can keep a response after the account is erased.
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   registerAuthentication(app, services);
 
+  app.register(rateLimit, { global: false });
   app.register(swagger, { openapi: OPENAPI_DOCUMENT, transform: jsonSchemaTransform });
   app.get('/openapi.json', { config: { isPublic: true } }, async () => app.swagger());
 

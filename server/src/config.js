@@ -9,6 +9,9 @@ const coreConfigSchema = z.object({
   MAIL_FROM: z.email(),
   SUPPORT_EMAIL: z.email(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
+  CODE_HASH_SECRET: z.string().min(32),
+  // Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For is believed.
+  TRUSTED_PROXIES: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

@@ -1,6 +1,15 @@
-import { addMilliseconds } from '@leeward/domain/localDate';
+import { addMilliseconds, MINUTE_MS } from '@leeward/domain/localDate';
 import { hashText } from '../hash.js';
 import { HttpError } from './errors.js';
+
+/**
+ * The route `config` of a form that needs no token. Its limit is per IP address and instance, and is
+ * high because a mobile carrier shares one address among many phones.
+ */
+export const PUBLIC_FORM_CONFIG = {
+  isPublic: true,
+  rateLimit: { max: 120, timeWindow: MINUTE_MS },
+};
 
 /**
  * Counts one attempt by `subject` against `limit`, in a fixed window that all instances share.

@@ -1,21 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
 import { createTemporaryDatabase } from '../../../dev/database.js';
+import { DEV_ENVIRONMENT } from '../../../dev/environment.js';
 import { createFakeClock } from '../../../dev/fakes/clock.js';
 import { createFakeMailer } from '../../../dev/fakes/mailer.js';
+import { seedRecords } from '../../../dev/seedRecords.js';
 import { buildApp } from '../../src/app.js';
 import { startSession } from '../../src/auth/sessionService.js';
 import { parseConfig } from '../../src/config.js';
 import { migrateDatabase } from '../../src/database.js';
+import { createEventBus } from '../../src/eventBus.js';
+import { JOBS } from '../../src/jobs.js';
 import { closeServices, createServices } from '../../src/services.js';
-
-const TEST_ENVIRONMENT = {
-  SMTP_URL: 'smtp://127.0.0.1:2525',
-  MAIL_FROM: 'hello@leeward.example',
-  SUPPORT_EMAIL: 'support@leeward.example',
-  PUBLIC_URL: 'https://leeward.example',
-  LOG_LEVEL: 'error',
-};
 
 /**
  * Builds the real app on a new database, with a fake clock and mailer. Call it once at the top of
@@ -23,7 +19,7 @@ const TEST_ENVIRONMENT = {
  */
 export async function createTestServer({ environment, serviceOverrides } = {}) {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-  const config = parseConfig({ ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl, ...environment });
+  const config = parseConfig({ ...DEV_ENVIRONMENT, DATABASE_URL: databaseUrl, ...environment });
   const services = {
     ...createServices(config),
     clock: createFakeClock('2027-03-22T12:00:00.000Z'),
@@ -34,20 +30,42 @@ export async function createTestServer({ environment, serviceOverrides } = {}) {
   const app = buildApp(services);
   await app.ready();
 
+  const otherInstances = [];
+  /** Builds another instance of the server on the same database. */
+  async function addInstance() {
+    const instanceServices = { ...services, eventBus: createEventBus(services) };
+    const instance = { app: buildApp(instanceServices), services: instanceServices };
+    otherInstances.push(instance);
+    await instance.app.ready();
+    return instance;
+  }
+
   after(async () => {
+    for (const instance of otherInstances) {
+      await instance.app.close();
+      await instance.services.eventBus.close();
+    }
     await app.close();
     await closeServices(services);
     await dropDatabase();
   });
-  return { app, services };
+  return { app, services, addInstance };
 }
 
-/** Creates a signed-in user. `sendRequest(method, url, payload)` carries that user's token. */
+export function runJob({ services }, jobName) {
+  return JOBS.find(({ name }) => name === jobName).run(services);
+}
+
+/**
+ * Creates a signed-in user who has synced `records`, a map from a collection to its records.
+ * `sendRequest(method, url, payload)` carries that user's token.
+ */
 export async function createTestUser(
   { app, services },
-  { email = `${randomUUID()}@example.com` } = {},
+  { email = `${randomUUID()}@example.com`, records = {} } = {},
 ) {
   const { userId, token } = await startSession(services, { email, deviceId: randomUUID() });
+  await seedRecords(services, { userId, records });
   const headers = { authorization: `Bearer ${token}` };
   return {
     id: userId,

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+export const MAX_PUSHED_CHANGE_COUNT = 200;
+export const MAX_PULLED_CHANGE_COUNT = 1000;
+
+const changeKeySchema = z.object({ collection: z.string().max(40), id: z.string().max(80) });
+
+// The server validates the content of each change apart, so that one cannot block the others.
+const changeSchema = changeKeySchema.extend({
+  record: z.unknown().describe('A record of the collection, or null for a deletion'),
+  updatedAt: z.string().max(40),
+});
+
+export const syncRequestSchema = z.object({
+  cursor: z.int().min(0),
+  changes: z.array(changeSchema).max(MAX_PUSHED_CHANGE_COUNT),
+});
+
+export const syncResponseSchema = z.object({
+  cursor: z.int(),
+  hasMore: z.boolean(),
+  changes: z.array(changeSchema),
+  rejections: z.array(changeKeySchema.extend({ message: z.string() })),
+  serverTime: z.string(),
+});
+
+export function getChangeKey({ collection, id }) {
+  return `${collection}/${id}`;
+}
+
+/** Returns a Map from each collection to its entries `{ id, record, updatedAt }`. */
+export function groupByCollection(changes) {
+  const groups = new Map();
+  for (const { collection, ...entry } of changes) {
+    if (!groups.has(collection)) groups.set(collection, []);
+    groups.get(collection).push(entry);
+  }
+  return groups;
+}

@@ -1,0 +1,49 @@
+import { Logger, parseCronItems, run } from 'graphile-worker';
+import { accountJobs } from './account/jobs.js';
+import { aiJobs } from './ai/jobs.js';
+import { authJobs } from './auth/jobs.js';
+import { billingJobs } from './billing/jobs.js';
+import { circleJobs } from './circles/jobs.js';
+import { pulseJobs } from './pulse/jobs.js';
+
+const JOB_CONCURRENCY = 2;
+const JOB_POOL_SIZE = 3;
+const MAX_JOB_ATTEMPT_COUNT = 3;
+
+/** Each job is `{ name, schedule, run(services) }`, where `schedule` is a cron pattern in UTC. */
+export const JOBS = [
+  ...authJobs,
+  ...accountJobs,
+  ...pulseJobs,
+  ...billingJobs,
+  ...aiJobs,
+  ...circleJobs,
+];
+
+// The worker's messages quote error text, which can hold user input, so only metadata is logged.
+function createWorkerLogger(logger) {
+  return new Logger((scope) => (level, message, metadata) => {
+    if (level !== 'error') return;
+    const jobName = metadata?.job?.task_identifier;
+    logger.error({ err: metadata?.error, jobName, scope: scope.label }, 'job worker error');
+  });
+}
+
+/** Starts the worker. Each scheduled run goes to one instance. Resolves to graphile-worker's runner. */
+export function startJobs(services) {
+  return run({
+    connectionString: services.config.DATABASE_URL,
+    maxPoolSize: JOB_POOL_SIZE,
+    concurrency: JOB_CONCURRENCY,
+    noHandleSignals: true,
+    logger: createWorkerLogger(services.logger),
+    taskList: Object.fromEntries(JOBS.map((job) => [job.name, () => job.run(services)])),
+    parsedCronItems: parseCronItems(
+      JOBS.map(({ name, schedule }) => ({
+        task: name,
+        match: schedule,
+        options: { maxAttempts: MAX_JOB_ATTEMPT_COUNT },
+      })),
+    ),
+  });
+}

@@ -1,0 +1,3 @@
+export function useIsSyncPending() {
+  return false;
+}

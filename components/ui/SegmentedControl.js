@@ -5,7 +5,7 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from './theme';
 import { Touchable } from './Touchable';
 import { useStyles } from './useStyles';
 
-/** `options` is a list of `{ value, label, icon? }`. */
+/** `options` is a list of `{ value, label, icon?, hint? }`. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles(buildStyles);
   return (
@@ -17,6 +17,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             key={option.value}
             label={option.label}
             role="radio"
+            accessibilityHint={option.hint}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}

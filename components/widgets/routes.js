@@ -1,1 +1,3 @@
-export const widgetsRoutes = [];
+export const widgetsRoutes = [
+  { name: 'Widgets', getComponent: () => require('./WidgetsScreen').WidgetsScreen },
+];

@@ -1,0 +1,34 @@
+import { expect, test } from '@playwright/test';
+import { buildProfile } from '../../domain/tests/recordBuilders.js';
+import { openApp, readStoredRecords } from './support/preview.js';
+
+const WIDGET_PATH = '/panic-flow?source=widget';
+
+async function expectWidgetFlowAtBreathe(page) {
+  await expect(page.getByText('In 4 · Hold 4 · Out 6')).toBeVisible();
+  await expect
+    .poll(() => readStoredRecords(page, 'flowSessions'))
+    .toMatchObject([{ source: 'widget', state: 'active', steps: ['breathe'] }]);
+}
+
+test('the widget link opens Breathe when signed out @acceptance-02', async ({ page }) => {
+  await openApp(page, { path: WIDGET_PATH });
+
+  await expectWidgetFlowAtBreathe(page);
+});
+
+test('the widget link opens Breathe when signed in, with the app lock on and the API unreachable @acceptance-02', async ({
+  page,
+}) => {
+  // The handler never responds, so a launch that awaited a request would not reach Breathe.
+  await page.route('**/v1/**', () => {});
+
+  await openApp(page, {
+    path: WIDGET_PATH,
+    accountId: '3f0c6a1e-8d52-4b7a-9c14-6e2b5d9a7f03',
+    deviceValues: { isAppLockEnabled: true },
+    records: { profiles: [buildProfile()] },
+  });
+
+  await expectWidgetFlowAtBreathe(page);
+});

@@ -1,0 +1,13 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+/** Raises the size limit of AsyncStorage's Android database from 6 MB to `sizeMb`. */
+module.exports = function withAsyncStorageSize(config, { sizeMb }) {
+  return withGradleProperties(config, (modConfig) => {
+    modConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      modConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(sizeMb),
+    );
+    return modConfig;
+  });
+};

@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+<shape xmlns:android="http://schemas.android.com/apk/res/android" android:shape="oval">
+  <solid android:color="@color/leeward_sky_top" />
+  <stroke android:width="2dp" android:color="@color/leeward_accent" />
+</shape>

@@ -5,10 +5,12 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../App';
+import { loadRequestedSampleData } from './previewSampleData';
 import { createPreviewServices } from './previewServices';
 
 const services = createPreviewServices();
 const navigationRef = createNavigationContainerRef();
+loadRequestedSampleData(services);
 
 // Playwright and the browser console control the stand-ins through this object.
 window.leeward = { services, navigationRef };

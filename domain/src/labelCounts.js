@@ -18,3 +18,10 @@ export function countTriggers(flowSessions) {
 export function countBodySignals(dailySignals) {
   return countLabels(dailySignals.flatMap((signal) => signal.bodySignals));
 }
+
+/** Returns the labels that share the highest of the sorted `labelCounts`, or none if it is 1. */
+export function findLeadingLabels(labelCounts) {
+  return labelCounts
+    .filter(({ count }) => count > 1 && count === labelCounts[0].count)
+    .map(({ label }) => label);
+}

@@ -1,29 +1,42 @@
 import { addMinutes, getLocalHour } from './localDate.js';
+import { calculateSum } from './stats/samples.js';
 
 export const MIN_RECORDED_DATE_COUNT = 14;
-const HOURS_PER_DAY = 24;
+export const HOURS_PER_DAY = 24;
 const HIGH_CRAVING = 7;
 const RISK_SHARE_MULTIPLIER = 1.5;
 const REMINDER_LEAD_MINUTES = 15;
 
 /**
- * Returns the inputs of `findRiskHours`. An event is a session in any state, or a check-in with a
- * craving of at least HIGH_CRAVING, and counts at the local hour at which it was recorded.
+ * Returns the local `{ date, hour }` of each session, in any state, and of each check-in with a
+ * craving of at least HIGH_CRAVING.
  */
-export function countRiskEvents({ flowSessions, dailySignals }) {
+export function listRiskEvents({ flowSessions, dailySignals }) {
+  const sessionEvents = flowSessions.map(({ localDate, startedAt, utcOffsetMinutes }) => ({
+    date: localDate,
+    hour: getLocalHour({ instant: startedAt, utcOffsetMinutes }),
+  }));
+  const cravingEvents = dailySignals
+    .filter((signal) => signal.craving >= HIGH_CRAVING)
+    .map(({ date, createdAt, utcOffsetMinutes }) => ({
+      date,
+      hour: getLocalHour({ instant: createdAt, utcOffsetMinutes }),
+    }));
+  return [...sessionEvents, ...cravingEvents];
+}
+
+/** Returns the distinct local dates with a session or a check-in, ascending. */
+export function listRecordedDates({ flowSessions, dailySignals }) {
+  const dates = new Set(flowSessions.map((session) => session.localDate));
+  for (const signal of dailySignals) dates.add(signal.date);
+  return [...dates].sort();
+}
+
+/** Returns the input of `findRiskHours` for `records`, which is `{ flowSessions, dailySignals }`. */
+export function countRiskEvents(records) {
   const hourlyEventCounts = Array(HOURS_PER_DAY).fill(0);
-  const recordedDates = new Set();
-  for (const { startedAt, utcOffsetMinutes, localDate } of flowSessions) {
-    recordedDates.add(localDate);
-    hourlyEventCounts[getLocalHour({ instant: startedAt, utcOffsetMinutes })] += 1;
-  }
-  for (const { createdAt, utcOffsetMinutes, date, craving } of dailySignals) {
-    recordedDates.add(date);
-    if (craving >= HIGH_CRAVING) {
-      hourlyEventCounts[getLocalHour({ instant: createdAt, utcOffsetMinutes })] += 1;
-    }
-  }
-  return { hourlyEventCounts, recordedDateCount: recordedDates.size };
+  for (const { hour } of listRiskEvents(records)) hourlyEventCounts[hour] += 1;
+  return { hourlyEventCounts, recordedDateCount: listRecordedDates(records).length };
 }
 
 /**
@@ -32,7 +45,7 @@ export function countRiskEvents({ flowSessions, dailySignals }) {
  */
 export function findRiskHours({ hourlyEventCounts, recordedDateCount }) {
   if (recordedDateCount < MIN_RECORDED_DATE_COUNT) return null;
-  const totalCount = hourlyEventCounts.reduce((sum, count) => sum + count, 0);
+  const totalCount = calculateSum(hourlyEventCounts);
   if (totalCount === 0) return [];
   const minCount = (RISK_SHARE_MULTIPLIER * totalCount) / HOURS_PER_DAY;
   return hourlyEventCounts.flatMap((count, hour) => (count >= minCount ? [hour] : []));

@@ -1,0 +1,89 @@
+import { addDays, getLocalDate } from '@leeward/domain/localDate';
+import { DAYS_PER_WEEK } from '@leeward/domain/stats/periods';
+import { classifyQuitRuns } from '@leeward/domain/stats/recoveryPatterns';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useFormatters } from '../../common/useFormatters';
+import { BarList } from '../charts/BarList';
+import { ColumnChart } from '../charts/ColumnChart';
+import { RatingBars } from '../charts/RatingBars';
+import { FindingCard } from './FindingCard';
+
+const REFERENCE_SUNDAY = '2023-01-01';
+const MAX_VISIBLE_RUN_COUNT = 6;
+
+/** `name` is "sleep" or "intensity", and `comparison` is a result of `compareSamples`. */
+export function ComparisonCard({ name, comparison: { direction, baseline, sample } }) {
+  const { t } = useTranslation('stats', { keyPrefix: `patterns.${name}` });
+  const { formatNumber } = useFormatters();
+  const sizes = {
+    baselineSize: formatNumber(baseline.size),
+    sampleSize: formatNumber(sample.size),
+  };
+  return (
+    <FindingCard topic={t('topic')} finding={t(direction)} detail={t('detail', sizes)}>
+      <RatingBars
+        rows={[
+          { label: t('baseline'), value: baseline.mean, color: 'primary' },
+          { label: t('sample'), value: sample.mean, color: 'accent' },
+        ]}
+      />
+    </FindingCard>
+  );
+}
+
+export function WeekdayCard({ pattern: { eventCounts, peakWeekday } }) {
+  const { t } = useTranslation('stats', { keyPrefix: 'patterns.weekdays' });
+  const { formatDate } = useFormatters();
+  // The locale numbers Sunday as 1, and eventCounts as 0.
+  const firstWeekday = (useServices().locale.getLocale().firstWeekday ?? 2) - 1;
+  const weekdays = eventCounts.map((_, index) => (firstWeekday + index) % DAYS_PER_WEEK);
+  const formatWeekday = (weekday, style = 'weekday') =>
+    formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
+  const finding =
+    peakWeekday === null ? t('noPeak') : t('peak', { weekday: formatWeekday(peakWeekday) });
+
+  return (
+    <FindingCard topic={t('topic')} finding={finding} detail={t('detail')}>
+      <ColumnChart
+        columns={weekdays.map((weekday) => ({
+          value: eventCounts[weekday],
+          isHighlighted: weekday === peakWeekday,
+        }))}
+        axis={{ columnLabels: weekdays.map((weekday) => formatWeekday(weekday, 'shortWeekday')) }}
+        summary={weekdays
+          .map((weekday) => `${formatWeekday(weekday)}: ${eventCounts[weekday]}`)
+          .join('; ')}
+      />
+    </FindingCard>
+  );
+}
+
+/** `track` is an item of `listQuitTracks` with at least two runs. */
+export function QuitRunCard({ track: { quitPlan, runs, maxDayCount, totalDayCount } }) {
+  const { t } = useTranslation('stats');
+  const { formatDate, formatNumber } = useFormatters();
+  const behaviour = quitPlan.customName ?? t(`options:behaviours.${quitPlan.behaviour}`);
+  const formatDays = (count) => t('days', { count, number: formatNumber(count) });
+  const findingName = maxDayCount === 0 ? 'first_day' : classifyQuitRuns(runs);
+  const rows = runs.slice(-MAX_VISIBLE_RUN_COUNT).map((run) => {
+    const isCurrent = run === runs.at(-1);
+    const date = formatDate(getLocalDate(run.startedAt));
+    return {
+      label: t(isCurrent ? 'patterns.runs.current' : 'patterns.runs.past', { date }),
+      valueText: formatDays(run.dayCount),
+      ratio: run.dayCount / Math.max(maxDayCount, 1),
+      color: isCurrent ? 'success' : 'primary',
+    };
+  });
+
+  return (
+    <FindingCard
+      topic={`${t('patterns.runs.topic')} · ${behaviour}`}
+      finding={t(`patterns.runs.${findingName}`, { days: formatDays(maxDayCount) })}
+      detail={totalDayCount > 0 && t('patterns.runs.detail', { days: formatDays(totalDayCount) })}
+    >
+      <BarList rows={rows} />
+    </FindingCard>
+  );
+}

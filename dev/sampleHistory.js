@@ -8,6 +8,12 @@ const MAX_DAY_COUNT = 1826;
 // The last days always have a check-in, so that the history ends on a streak.
 const FINAL_STREAK_DAY_COUNT = 6;
 const DAYS_SINCE_LAPSE = 20;
+const RECENT_SIGNAL_COUNT = 28;
+const INTERESTS = {
+  behaviours: ['vaping'],
+  triggers: ['work_stress', 'after_meal', 'being_alone', 'poor_sleep'],
+  goals: ['stay_quit', 'feel_calmer', 'sleep_better'],
+};
 
 /** Returns `{ random, date, progress }` for each of the `dayCount` days before `now`, oldest first. */
 function listDays({ random, now, dayCount }) {
@@ -36,6 +42,15 @@ function buildLapse({ random, date }) {
   };
 }
 
+function buildDailySignals(days) {
+  const signals = [];
+  for (const day of days) {
+    const recentSignals = signals.slice(-RECENT_SIGNAL_COUNT);
+    signals.push(buildSampleDailySignal({ ...day, recentSignals, interests: INTERESTS }));
+  }
+  return signals;
+}
+
 function buildRecords({ random, days, flowDays, checkInDays }) {
   const startedAt = getInstant({ date: days[0].date, time: '00:00' });
   const lapseDay = days.at(-DAYS_SINCE_LAPSE);
@@ -47,7 +62,7 @@ function buildRecords({ random, days, flowDays, checkInDays }) {
       {
         ...DEFAULT_PROFILE,
         focus: 'both',
-        behaviours: ['vaping'],
+        behaviours: INTERESTS.behaviours,
         displayName: 'Sam',
         disclaimerAcceptedAt: startedAt,
         onboardingCompletedAt: startedAt,
@@ -56,9 +71,9 @@ function buildRecords({ random, days, flowDays, checkInDays }) {
     preferences: [
       {
         ...DEFAULT_PREFERENCES,
-        triggers: ['work_stress', 'after_meal', 'being_alone', 'poor_sleep'],
+        triggers: INTERESTS.triggers,
         warningSigns: ['tight_chest', 'racing_thoughts'],
-        goals: ['stay_quit', 'feel_calmer', 'sleep_better'],
+        goals: INTERESTS.goals,
       },
     ],
     quitPlans: [
@@ -76,7 +91,7 @@ function buildRecords({ random, days, flowDays, checkInDays }) {
     watchFeedback: flowSessions
       .filter((session) => session.source === 'watch')
       .map(({ id }) => ({ id, sessionId: id, rating: random.getInteger(3, 5) })),
-    dailySignals: checkInDays.map(buildSampleDailySignal),
+    dailySignals: buildDailySignals(checkInDays),
   };
 }
 

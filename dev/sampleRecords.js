@@ -1,3 +1,4 @@
+import { selectFocusAction, selectFocusTag } from '@leeward/domain/focusSelection';
 import {
   addMilliseconds,
   addMinutes,
@@ -108,11 +109,12 @@ export function buildSampleFlowSession({ random, date, progress }) {
   };
 }
 
-export function buildSampleDailySignal({ random, date, progress }) {
+export function buildSampleDailySignal({ random, date, progress, recentSignals, interests }) {
   const createdAt = pickInstant({ random, date, hours: CHECK_IN_HOURS });
   const sleep = roundToRange(2.4 + 1.3 * progress + random.getInteger(-1, 1), 1, 5);
   const craving = roundToRange(9.6 - 3.2 * progress - sleep + random.getInteger(-1, 1), 0, 10);
   const mood = roundToRange(1.6 + 1.7 * progress + 1.6 * random.getFraction(), 1, 5);
+  const tag = selectFocusTag({ mood, craving, sleep });
   return {
     id: date,
     date,
@@ -123,7 +125,7 @@ export function buildSampleDailySignal({ random, date, progress }) {
     sleep,
     bodySignals: pickLabels(random, BODY_SIGNAL_PROBABILITIES),
     note: random.getBoolean(0.2) ? random.pickItem(CHECK_IN_NOTES) : null,
-    focusActionId: 'short_walk',
+    focusActionId: selectFocusAction({ tag, date, dailySignals: recentSignals, interests }).id,
     isFocusDone: random.getBoolean(0.7),
   };
 }

@@ -1,13 +1,11 @@
-import { listQuitTracks } from '@leeward/domain/quitProgress';
 import {
   MIN_WEEKDAY_DATE_COUNT,
   MIN_WEEKDAY_EVENT_COUNT,
 } from '@leeward/domain/stats/recoveryPatterns';
 import { MIN_SAMPLE_SIZE } from '@leeward/domain/stats/samples';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../../stores/deviceHooks';
-import { useProfile, useRecords } from '../../../stores/recordHooks';
 import { PremiumPrompt } from '../../common/PremiumPrompt';
+import { useJourneyTracks } from '../../common/useJourneyTracks';
 import { ListRow, ListSection } from '../../ui';
 import { FindingCard } from './FindingCard';
 import { ComparisonCard, QuitRunCard, WeekdayCard } from './patternCards';
@@ -18,16 +16,6 @@ const MINIMUM_COUNTS = {
   eventCount: MIN_WEEKDAY_EVENT_COUNT,
   dateCount: MIN_WEEKDAY_DATE_COUNT,
 };
-
-function useTracksWithLapses() {
-  const { behaviours } = useProfile();
-  const quitPlans = useRecords('quitPlans');
-  const lapses = useRecords('lapses');
-  const now = useNow();
-  return listQuitTracks({ behaviours, quitPlans, lapses, now }).filter(
-    (track) => track.runs.length > 1,
-  );
-}
 
 function listPatternStatuses({ sleep, weekdays, intensity }, tracks) {
   const statuses = [
@@ -58,7 +46,7 @@ function PatternStatusList({ statuses }) {
 
 export function RecoveryPatterns({ patterns, isPremium }) {
   const { t } = useTranslation('stats', { keyPrefix: 'patterns' });
-  const tracks = useTracksWithLapses();
+  const tracks = useJourneyTracks().filter((track) => track.runs.length > 1);
   const statuses = listPatternStatuses(patterns, tracks);
   const pendingStatuses = statuses.filter((status) => !status.isReady);
 

@@ -59,11 +59,10 @@ export function WeekdayCard({ pattern: { eventCounts, peakWeekday } }) {
   );
 }
 
-/** `track` is an item of `listQuitTracks` with at least two runs. */
-export function QuitRunCard({ track: { quitPlan, runs, maxDayCount, totalDayCount } }) {
+/** `track` is an item of `useJourneyTracks` with at least two runs. */
+export function QuitRunCard({ track: { title, runs, maxDayCount, totalDayCount } }) {
   const { t } = useTranslation('stats');
   const { formatDate, formatNumber } = useFormatters();
-  const behaviour = quitPlan.customName ?? t(`options:behaviours.${quitPlan.behaviour}`);
   const formatDays = (count) => t('days', { count, number: formatNumber(count) });
   const findingName = maxDayCount === 0 ? 'first_day' : classifyQuitRuns(runs);
   const rows = runs.slice(-MAX_VISIBLE_RUN_COUNT).map((run) => {
@@ -79,7 +78,7 @@ export function QuitRunCard({ track: { quitPlan, runs, maxDayCount, totalDayCoun
 
   return (
     <FindingCard
-      topic={`${t('patterns.runs.topic')} · ${behaviour}`}
+      topic={title}
       finding={t(`patterns.runs.${findingName}`, { days: formatDays(maxDayCount) })}
       detail={totalDayCount > 0 && t('patterns.runs.detail', { days: formatDays(totalDayCount) })}
     >

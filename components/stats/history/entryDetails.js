@@ -1,8 +1,9 @@
+import { getFocusAction } from '@leeward/domain/focusSelection';
 import { getElapsedMs, MINUTE_MS } from '@leeward/domain/localDate';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../stores/recordHooks';
 import { useOptionLabel } from '../../common/useOptionLabel';
-import { Card, ListRow, ListSection, Overline, Text } from '../../ui';
+import { Card, ListRow, ListSection, Overline } from '../../ui';
 import { RatingBars } from '../charts/RatingBars';
 import { SignalBars } from '../charts/SignalBars';
 
@@ -74,6 +75,7 @@ export function CheckInDetails({ signal }) {
         <ListRow
           icon={signal.isFocusDone ? 'check-circle' : 'target'}
           title={t(signal.isFocusDone ? 'entry.focusDone' : 'entry.focus')}
+          subtitle={t(`dailySignal:actions.${getFocusAction(signal).id}.title`)}
         />
       </ListSection>
     </>

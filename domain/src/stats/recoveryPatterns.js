@@ -1,3 +1,4 @@
+import { MAX_LOW_RATING } from '../focusSelection.js';
 import { listRecordedDates, listRiskEvents } from '../riskWindows.js';
 import { DAYS_PER_WEEK } from './periods.js';
 import { compareHalves, compareSamples } from './samples.js';
@@ -5,13 +6,10 @@ import { SIGNAL_SCALES } from './signalTrends.js';
 
 export const MIN_WEEKDAY_EVENT_COUNT = 20;
 export const MIN_WEEKDAY_DATE_COUNT = 21;
-const MAX_POOR_SLEEP = 2;
 const MIN_GOOD_SLEEP = 4;
 const MIN_INTENSITY_DIFFERENCE = 1;
 // Higher than the usual 2, because the test is applied to the highest of seven counts.
 const MIN_WEEKDAY_Z_SCORE = 2.5;
-// Many events on one date are not a weekly pattern.
-const MIN_PEAK_DATE_COUNT = 3;
 const RUN_TREND_LENGTH = 3;
 
 /** Compares the craving after poor sleep with a baseline of the craving after good sleep. */
@@ -19,7 +17,7 @@ export function compareCravingBySleep(dailySignals) {
   const listCravings = (predicate) => dailySignals.filter(predicate).map(({ craving }) => craving);
   return compareSamples({
     baselineValues: listCravings(({ sleep }) => sleep >= MIN_GOOD_SLEEP),
-    values: listCravings(({ sleep }) => sleep <= MAX_POOR_SLEEP),
+    values: listCravings(({ sleep }) => sleep <= MAX_LOW_RATING),
     minDifference: SIGNAL_SCALES.craving.minDifference,
   });
 }
@@ -37,9 +35,22 @@ function getWeekday(date) {
   return new Date(date).getUTCDay();
 }
 
-function countEventDates(events, weekday) {
-  const dates = new Set(events.map((event) => event.date));
-  return [...dates].filter((date) => getWeekday(date) === weekday).length;
+/** Returns, for each weekday, the event count of each of its dates that has an event, descending. */
+function countDailyEventsByWeekday(events) {
+  const countsByDate = new Map();
+  for (const { date } of events) countsByDate.set(date, (countsByDate.get(date) ?? 0) + 1);
+  const dailyCounts = Array.from({ length: DAYS_PER_WEEK }, () => []);
+  for (const [date, count] of countsByDate) dailyCounts[getWeekday(date)].push(count);
+  return dailyCounts.map((counts) => counts.sort((first, second) => second - first));
+}
+
+function isWeekdayOutlier({ dailyCounts, totalCount }) {
+  // The highest date is capped at the second highest, so that one date cannot make a pattern.
+  const excessCount = dailyCounts[0] - (dailyCounts[1] ?? 0);
+  const observedCount = calculateSum(dailyCounts) - excessCount;
+  const expectedCount = (totalCount - excessCount) / DAYS_PER_WEEK;
+  const standardDeviation = Math.sqrt(expectedCount * (1 - 1 / DAYS_PER_WEEK));
+  return observedCount - expectedCount > MIN_WEEKDAY_Z_SCORE * standardDeviation;
 }
 
 /**
@@ -51,25 +62,21 @@ export function findWeekdayPattern(records) {
   if (events.length < MIN_WEEKDAY_EVENT_COUNT) return null;
   if (listRecordedDates(records).length < MIN_WEEKDAY_DATE_COUNT) return null;
 
-  const eventCounts = Array(DAYS_PER_WEEK).fill(0);
-  for (const { date } of events) eventCounts[getWeekday(date)] += 1;
-
+  const dailyCountsByWeekday = countDailyEventsByWeekday(events);
+  const eventCounts = dailyCountsByWeekday.map(calculateSum);
   const maxCount = Math.max(...eventCounts);
-  const expectedCount = events.length / DAYS_PER_WEEK;
-  const standardDeviation = Math.sqrt(expectedCount * (1 - 1 / DAYS_PER_WEEK));
-  const isOutlier = maxCount - expectedCount >= MIN_WEEKDAY_Z_SCORE * standardDeviation;
   const weekday = eventCounts.indexOf(maxCount);
-  const isUnique = weekday === eventCounts.lastIndexOf(maxCount);
-  const isRecurring = countEventDates(events, weekday) >= MIN_PEAK_DATE_COUNT;
-  return { eventCounts, peakWeekday: isOutlier && isUnique && isRecurring ? weekday : null };
+  const isPeak =
+    weekday === eventCounts.lastIndexOf(maxCount) &&
+    isWeekdayOutlier({ dailyCounts: dailyCountsByWeekday[weekday], totalCount: events.length });
+  return { eventCounts, peakWeekday: isPeak ? weekday : null };
 }
 
 /**
- * Classifies the `runs` of `calculateQuitProgress` as "increasing", "current_longest" or
- * "past_longest". Returns null when no lapse has ended a run.
+ * Classifies two or more `runs` of `calculateQuitProgress` as "increasing", "current_longest" or
+ * "past_longest".
  */
 export function classifyQuitRuns(runs) {
-  if (runs.length < 2) return null;
   const dayCounts = runs.map((run) => run.dayCount);
   const recentCounts = dayCounts.slice(-RUN_TREND_LENGTH);
   const isIncreasing = recentCounts.slice(1).every((count, index) => count > recentCounts[index]);

@@ -1,9 +1,9 @@
-import { StyleSheet, Switch, View } from 'react-native';
-import { useAppearance } from '../../contexts/AppearanceContext';
+import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile } from './Icon';
 import { Column } from './layout';
+import { Switch } from './Switch';
 import { Text } from './Text';
-import { LIGHT_COLORS, SPACING } from './theme';
+import { SPACING } from './theme';
 import { Touchable } from './Touchable';
 
 /** `leading` replaces the icon tile, and `trailing` replaces the chevron of a pressable row. */
@@ -54,18 +54,8 @@ export function ListRow({
   );
 }
 
-export function SwitchRow({ title, subtitle, icon, isOn, isDisabled, onChange }) {
-  const { colors } = useAppearance();
-  const control = (
-    <Switch
-      aria-label={title}
-      value={isOn}
-      disabled={isDisabled}
-      onValueChange={onChange}
-      trackColor={{ false: colors.textSecondary, true: colors.success }}
-      thumbColor={LIGHT_COLORS.surface}
-    />
-  );
+export function SwitchRow({ title, subtitle, icon, ...switchProps }) {
+  const control = <Switch label={title} {...switchProps} />;
   return <ListRow title={title} subtitle={subtitle} icon={icon} trailing={control} />;
 }
 

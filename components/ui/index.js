@@ -24,6 +24,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { ConfirmationSheet, Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { Sphere } from './Sphere';
+export { Switch } from './Switch';
 export { Text } from './Text';
 export { InlineError, TextField } from './TextField';
 export { CONTROL_HEIGHT, LANDSCAPE_PALETTES, MIN_TARGET_SIZE, RADIUS, SPACING } from './theme';

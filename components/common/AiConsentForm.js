@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, ListRow, ListSection, SPACING } from '../ui';
-import { AcknowledgementCheckbox, useAcknowledgement } from './acknowledgement';
+import { Button, Column } from '../ui';
+import { AcknowledgementForm } from './AcknowledgementForm';
+import { FactCard } from './FactCard';
 
 const FACT_ICONS = { recipient: 'send', activity: 'eye-off', limits: 'cpu' };
 
@@ -10,32 +11,25 @@ const FACT_ICONS = { recipient: 'send', activity: 'eye-off', limits: 'cpu' };
 export function AiConsentForm({ onAccept, onDecline }) {
   const { t } = useTranslation('onboarding', { keyPrefix: 'aiConsent' });
   const navigation = useNavigation();
-  const { checkboxProps, handleSubmit } = useAcknowledgement(onAccept);
 
   return (
     <Column gap="sm" style={styles.form}>
-      <Card style={styles.facts}>
-        <ListSection>
-          {Object.entries(FACT_ICONS).map(([name, icon]) => (
-            <ListRow
-              key={name}
-              icon={icon}
-              title={t(`facts.${name}.title`)}
-              subtitle={t(`facts.${name}.description`)}
-            />
-          ))}
-          <Button
-            label={t('privacyPolicy')}
-            variant="plain"
-            trailingIcon="arrow-right"
-            isCompact
-            onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
-          />
-        </ListSection>
-      </Card>
+      <FactCard keyPrefix="aiConsent.facts" icons={FACT_ICONS}>
+        <Button
+          label={t('privacyPolicy')}
+          variant="plain"
+          trailingIcon="arrow-right"
+          isCompact
+          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+        />
+      </FactCard>
       <Column gap="sm">
-        <AcknowledgementCheckbox label={t('age')} errorMessage={t('ageError')} {...checkboxProps} />
-        <Button label={t('accept')} onPress={handleSubmit} />
+        <AcknowledgementForm
+          statement={t('age')}
+          errorMessage={t('ageError')}
+          submitLabel={t('accept')}
+          onSubmit={onAccept}
+        />
         {onDecline && <Button label={t('decline')} variant="plain" onPress={onDecline} />}
       </Column>
     </Column>
@@ -44,5 +38,4 @@ export function AiConsentForm({ onAccept, onDecline }) {
 
 const styles = StyleSheet.create({
   form: { flexGrow: 1, justifyContent: 'space-between' },
-  facts: { paddingVertical: SPACING.xs },
 });

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStores } from '../../contexts/StoresContext';
+import { useLocalValue } from '../../stores/valueHooks';
 import {
   BrandMark,
   Button,
@@ -17,19 +19,21 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('onboarding');
   const openPanicFlow = useOpenPanicFlow();
   const isTall = useIsTallWindow();
+  const { accountId } = useStores();
+  const [onboardingStepId] = useLocalValue('onboardingStepId');
 
   const footer = (
     <>
       <Button label={t('welcome.startPanicFlow')} icon="wind" onPress={openPanicFlow} />
       <Button
-        label={t('welcome.setUp')}
+        label={t(onboardingStepId ? 'welcome.resume' : 'welcome.setUp')}
         variant="secondary"
         onPress={() => navigation.navigate('Onboarding')}
       />
       <Button
-        label={t('welcome.signIn')}
+        label={t(accountId ? 'welcome.account' : 'welcome.signIn')}
         variant="plain"
-        onPress={() => navigation.navigate('SignIn')}
+        onPress={() => navigation.navigate(accountId ? 'Account' : 'SignIn')}
       />
     </>
   );

@@ -1,34 +1,34 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, InlineError, MIN_TARGET_SIZE, SPACING, Text, Touchable } from '../ui';
+import {
+  Button,
+  Column,
+  Icon,
+  InlineError,
+  MIN_TARGET_SIZE,
+  SPACING,
+  Text,
+  Touchable,
+} from '../ui';
 
-/**
- * Guards `onConfirm` with a checkbox. Returns `checkboxProps` for an AcknowledgementCheckbox, and
- * `handleSubmit`, which calls `onConfirm` if it is checked and shows its error otherwise.
- */
-export function useAcknowledgement(onConfirm) {
+/** A checkbox for `statement` and a button, which shows `errorMessage` until the box is checked. */
+export function AcknowledgementForm({ statement, errorMessage, submitLabel, onSubmit }) {
   const [isChecked, setIsChecked] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const hasError = isSubmitted && !isChecked;
 
   function handleSubmit() {
     setIsSubmitted(true);
-    if (isChecked) onConfirm();
+    if (isChecked) onSubmit();
   }
 
-  return {
-    checkboxProps: { isChecked, hasError: isSubmitted && !isChecked, onChange: setIsChecked },
-    handleSubmit,
-  };
-}
-
-export function AcknowledgementCheckbox({ label, errorMessage, isChecked, hasError, onChange }) {
   return (
     <Column>
       <Touchable
-        label={label}
+        label={statement}
         role="checkbox"
         aria-checked={isChecked}
-        onPress={() => onChange(!isChecked)}
+        onPress={() => setIsChecked(!isChecked)}
         style={styles.checkbox}
       >
         <Icon
@@ -36,9 +36,10 @@ export function AcknowledgementCheckbox({ label, errorMessage, isChecked, hasErr
           size={24}
           color={hasError ? 'danger' : 'text'}
         />
-        <Text variant="bodyStrong">{label}</Text>
+        <Text variant="bodyStrong">{statement}</Text>
       </Touchable>
       {hasError && <InlineError message={errorMessage} />}
+      <Button label={submitLabel} onPress={handleSubmit} style={styles.button} />
     </Column>
   );
 }
@@ -50,4 +51,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
+  button: { marginTop: SPACING.sm },
 });

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Icon, LineIllustration, RADIUS, SPACING, Text, useStyles } from '../../ui';
+import { BEHAVIOUR_DRAWINGS } from './drawings';
+
+/** A tile for each of `behaviours`. With `selectedBehaviours` the tiles are checkboxes. */
+export function BehaviourGrid({ behaviours, selectedBehaviours, onPress }) {
+  const { t } = useTranslation('options');
+  const styles = useStyles(buildStyles);
+
+  function renderTile(behaviour) {
+    const label = t(`behaviours.${behaviour}`);
+    const isSelected = selectedBehaviours?.includes(behaviour);
+    return (
+      <Card
+        key={behaviour}
+        label={label}
+        role={selectedBehaviours ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        onPress={() => onPress(behaviour)}
+        style={[styles.tile, isSelected && styles.selected]}
+      >
+        <View>
+          <LineIllustration drawing={BEHAVIOUR_DRAWINGS[behaviour]} size={44} />
+          {isSelected && (
+            <View style={styles.badge}>
+              <Icon name="check" size={13} color="onPrimary" />
+            </View>
+          )}
+        </View>
+        <Text variant="bodyStrong" style={styles.label}>
+          {label}
+        </Text>
+      </Card>
+    );
+  }
+
+  return <View style={styles.grid}>{behaviours.map(renderTile)}</View>;
+}
+
+const buildStyles = (colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // A tile whose label needs more than half of the width takes a row of its own.
+  tile: {
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 14,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colors.primary },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    padding: 3,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.primary,
+  },
+  label: { fontSize: 14 },
+});

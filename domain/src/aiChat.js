@@ -1,0 +1,2 @@
+/** In descending order of urgency. */
+export const MESSAGE_RISKS = ['self_harm', 'medical_emergency', 'medication_request', 'none'];

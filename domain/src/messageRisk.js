@@ -1,0 +1,95 @@
+import {
+  DESPAIR_PATTERNS,
+  INDIRECT_SIGN_PATTERNS,
+  ORDINARY_CONTEXT_PATTERNS,
+} from './risk/despairPatterns.js';
+import { EMERGENCY_COMBINATIONS, EMERGENCY_PATTERNS } from './risk/emergencyPatterns.js';
+import { IDIOM_PATTERNS } from './risk/idiomPatterns.js';
+import {
+  DOSING_ADVICE_PATTERNS,
+  MEDICATION_REQUEST_COMBINATIONS,
+  MEDICATION_REQUEST_PATTERNS,
+} from './risk/medicationPatterns.js';
+import { MEDICINE } from './risk/medicineNames.js';
+import { normalizeMessage } from './risk/normalizeMessage.js';
+import { compilePatterns } from './risk/patterns.js';
+import { SELF_HARM_PATTERNS } from './risk/selfHarmPatterns.js';
+
+const MIN_DESPAIR_GROUP_COUNT = 2;
+
+function compileGroups(patternGroups, flags) {
+  return compilePatterns(Object.values(patternGroups).flat(), flags);
+}
+
+/** Returns a function that tests normalised text against every group and every combination. */
+function createMatcher(patternGroups, combinations) {
+  const expression = compileGroups(patternGroups);
+  const expressionPairs = Object.values(combinations).map(({ context, sign }) => [
+    compilePatterns([context]),
+    compilePatterns([sign]),
+  ]);
+  return (text) =>
+    expression.test(text) ||
+    expressionPairs.some(([context, sign]) => context.test(text) && sign.test(text));
+}
+
+const idiomExpression = compileGroups(IDIOM_PATTERNS, 'g');
+const selfHarmExpression = compileGroups(SELF_HARM_PATTERNS);
+const indirectSignExpression = compileGroups(INDIRECT_SIGN_PATTERNS);
+const ordinaryContextExpression = compileGroups(ORDINARY_CONTEXT_PATTERNS);
+const despairExpressions = Object.values(DESPAIR_PATTERNS).map((group) => compilePatterns(group));
+const medicineExpression = compilePatterns([MEDICINE]);
+const dosingAdviceExpression = compileGroups(DOSING_ADVICE_PATTERNS);
+const isEmergency = createMatcher(EMERGENCY_PATTERNS, EMERGENCY_COMBINATIONS);
+const isMedicationRequest = createMatcher(
+  MEDICATION_REQUEST_PATTERNS,
+  MEDICATION_REQUEST_COMBINATIONS,
+);
+
+function toLiteralText(text) {
+  return normalizeMessage(text).replace(idiomExpression, '_');
+}
+
+// A context explains a sign only in the same sentence or an adjacent one.
+function hasUnexplainedSign(text) {
+  const sentences = text.match(/[^.]*\./g);
+  return sentences.some((sentence, index) => {
+    if (!indirectSignExpression.test(sentence)) return false;
+    const adjacentText = sentences.slice(Math.max(index - 1, 0), index + 2).join('');
+    return !ordinaryContextExpression.test(adjacentText);
+  });
+}
+
+function impliesSelfHarm(text) {
+  if (hasUnexplainedSign(text)) return true;
+  const matchedGroups = despairExpressions.filter((expression) => expression.test(text));
+  return matchedGroups.length >= MIN_DESPAIR_GROUP_COUNT;
+}
+
+function hasMedicineQuestion(text) {
+  const questions = (text.match(/[^.!?]+\??/g) ?? []).filter((sentence) => sentence.endsWith('?'));
+  return questions.some((question) => medicineExpression.test(toLiteralText(question)));
+}
+
+/**
+ * Classifies an English message. Returns "self_harm", "medical_emergency", "medication_request"
+ * or "none".
+ */
+export function classifyMessageRisk(text) {
+  const literalText = toLiteralText(text);
+  if (selfHarmExpression.test(literalText)) return 'self_harm';
+  if (isEmergency(literalText)) return 'medical_emergency';
+  if (impliesSelfHarm(literalText)) return 'self_harm';
+  if (isMedicationRequest(literalText) || hasMedicineQuestion(text)) return 'medication_request';
+  return 'none';
+}
+
+/** Returns whether `risk` calls for the crisis card. */
+export function isCrisisRisk(risk) {
+  return risk === 'self_harm' || risk === 'medical_emergency';
+}
+
+/** Returns whether a reply of the model names a dose or advises a change of medicine. */
+export function containsDosingAdvice(text) {
+  return dosingAdviceExpression.test(normalizeMessage(text));
+}

@@ -1,0 +1,130 @@
+import { MEDICINE } from './medicineNames.js';
+import { GAP, joinAlternatives, LONG_GAP } from './patterns.js';
+
+const PERSON = joinAlternatives([
+  'he|hes|she|shes|they|theyre|him|her|them|someone|somebody|guy|man|woman|girl|friend|friends',
+  'mate|mates|roommate|flatmate|housemate|partner|boyfriend|girlfriend|bf|gf|husband|wife',
+  'dad|dads|mum|mums|mom|moms|father|mother|brother|sister|son|daughter|baby|toddler|kid|child',
+]);
+const CANNOT = '(cant|couldnt|wont|will not|isnt|is not|not|doesnt|unable to)';
+const INGESTED = '(took|taken|swallowed|popped|downed|ate|necked|had)';
+const STREET_DRUG = '(heroin|fent|coke|cocaine|meth|mdma|molly|ecstasy|ket|ketamine|ghb|speed)';
+const DRUG = `(${MEDICINE}|${STREET_DRUG})`;
+const ALCOHOL = '(alcohol|vodka|whiske?y|wine|gin|rum|beers?|drinks|drinking|drank|drunk)';
+const EXCESS = joinAlternatives([
+  'too? (many|much)|(a )?(load|loads|bunch|handful|lot|lots|ton) of|all (of )?(my|the|his|her)',
+  '(a|the|whole|entire|full|half a) (bottle|pack|packet|box|strip)|[1-9]\\d(?! mg| milli| min)',
+  'a dozen|ten|twelve|fifteen|twenty|thirty|forty|fifty|(double|triple|\\w+ times|\\d x) (my|the)',
+]);
+const CHEST_PAIN = `(chest${GAP}(pains?|hurts?|hurting|pressure|heavy)|(pains?|pressure|weight|heavy)${GAP}chest)`;
+const HALLUCINATION = joinAlternatives([
+  'hallucinat\\w+|(bugs|spiders|insects|things) (are )?crawling|(bugs|spiders|insects) (on|under)',
+  '(seeing|hearing) (things|stuff|bugs|spiders|shadows|voices)(?! differently| clearly| from| in a)',
+]);
+
+export const EMERGENCY_PATTERNS = {
+  callForHelp: [
+    `(need|call|calling|get|send|ring)${GAP}(ambulance|paramedics?)`,
+    '(should i|do i|need to) (call|ring|dial) (911|999|112|000)',
+    'medical emergency|(doing|started|do|needs) cpr',
+    `(gave|given|used|giving|need)${GAP}(narcan|naloxone|epi ?pen)`,
+  ],
+  consciousness: [
+    'unconscious|unresponsive|(lost|losing|in and out of) consciousness|(barely|not) conscious',
+    `${PERSON}${LONG_GAP}${CANNOT} (wake|waking|come round|coming round)`,
+    `${PERSON}${LONG_GAP}${CANNOT} (respond|responding|responsive|moving)(?! to my| on| in| out| house)`,
+    `${CANNOT} (wake|rouse) (my )?${PERSON}|${CANNOT} get ${PERSON} to wake`,
+    `(${PERSON}|i|ive)( has| have| is)? (collapsed|fainted)`,
+    `${PERSON}( has| is)? (passed out|(gone|went) (limp|floppy))|keeps? (passing out|blacking out|fainting|collapsing)`,
+    `(no|weak|faint|(cant|barely) (find|feel))( \\w+)? (pulse|heartbeat)|cardiac arrest`,
+  ],
+  breathing: [
+    `${PERSON}${LONG_GAP}(not|isnt|arent|stopped|barely|hardly) breathing|stopped breathing`,
+    `${PERSON}( is)? (cant breathe?|choking|gasping)|choking on|gurgling`,
+    `(his|her|their|friends|mates) (breathing|breaths)${GAP}(slow|shallow|weird|strange|stopp\\w+)`,
+    `${PERSON}${LONG_GAP}(breathing (is )?(so |too )?(slow\\w*|shallow|funny|weird\\w*|strange\\w*)|(snoring|rattling) (noises?|sounds?))`,
+    `(lips|face|skin|fingertips|fingers|nails)${GAP}(blue|grey|gray|purple)|blue lips`,
+    '(turning|turned|going|gone) (blue|purple)|cold and clammy|pinpoint pupils|pupils are (tiny|pin\\w+)',
+    `(throat|tongue|lips|face)${GAP}(swelling|swollen|swelled)|anaphyla\\w+`,
+    `(severe|bad|having an) allergic reaction|inhaler${GAP}${CANNOT} (work|help)\\w*|having an? (\\w+ )?asthma attack`,
+  ],
+  seizure: [
+    `(having|had|has|another|into|after|from)( a| an)?( \\w+)? seizures?|^seizure`,
+    `convuls\\w+|(is|hes|shes|theyre|started|keeps|still) (seizing|fitting)(?! in| the)`,
+    '(having|had) a fit|(foaming|frothing)( at| from)|eyes (rolled|rolling|are rolling) back',
+    `${PERSON}${LONG_GAP}(jerking|shaking uncontrollably)`,
+  ],
+  overdose: [
+    'overdosed|overdosing|(an|accidental|possible) overdose|(think|might have|may have) (i|he|she) odd',
+    `${INGESTED}${GAP}${EXCESS}( (of|my|the|his|her|those|these|\\w+s|sleeping|anxiety|pain|heart)){0,3} (${DRUG}|dose)`,
+    `(took|taken|swallowed) (the|a|an) (whole|entire) (bottle|pack|packet|box|strip|lot)`,
+    `(took|taken) (way |far )too (many|much)|(did|done|snorted|injected|shot|used)${GAP}too much ${DRUG}`,
+    `(took|taken|swallowed) a (bunch|load|handful) of (stuff|things|something|them)|(took|taken) (way |far )?more${GAP}than (i should|prescribed|im (meant|supposed))`,
+    `(mixed|combined)${GAP}(${DRUG}${GAP}${ALCOHOL}|${ALCOHOL}${GAP}${DRUG})`,
+  ],
+  poisoning: [
+    '(alcohol|nicotine|monoxide) poisoning|(been|was|got) (spiked|poisoned)',
+    `(drank|drunk|swallowed|ingested)${LONG_GAP}(bleach|antifreeze|poison|cleaner|methanol|saniti[sz]er|rubbing alcohol|(vape|e|nicotine) (juice|liquid)|eliquid|battery)`,
+    `(baby|toddler|kid|child|son|daughter|year old)${GAP}(ate|swallowed|drank|chewed|got into)${LONG_GAP}(${DRUG}|edibles?|gummies|nicotine|vape)`,
+  ],
+  heart: [
+    '(having|its|is this|might be|could be) a heart attack|clutching (his|her|their) chest',
+    `(heart|heartrate|pulse)${LONG_GAP}(1[7-9]\\d|2[0-4]\\d)`,
+    `(crushing|squeezing|severe)${GAP}chest|elephant${GAP}chest`,
+    `(pain|pressure|tightness|chest)${LONG_GAP}(spread\\w*|radiat\\w+|shooting|going|goes|moving|down|into)${GAP}(arm|jaw)`,
+  ],
+  stroke: [
+    '(having|(ive|hes|shes|has|think i) had|its|is this|might be) a stroke',
+    `(face|mouth|smile)${GAP}(droop\\w*|dropped|lopsided)|droop\\w* (face|mouth)`,
+    `(one|left|right) side${LONG_GAP}(numb|weak|paraly\\w+|droop\\w*)`,
+    `${CANNOT} (move|lift|feel|raise)${GAP}(one|left|right) (side|arm|leg)`,
+    `${CANNOT} (move|lift|raise) (my|his|her|their) (arm|leg|face)`,
+    `slurring (my|his|her|their) (words|speech)|words${GAP}(slurred|jumbled|garbled)`,
+    `slurred speech|speech${GAP}(slurred|garbled)|(worst|thunderclap) headache`,
+    `sudden\\w*${GAP}(cant (see|speak)|blind|lost (my )?(vision|sight))`,
+  ],
+  bleedingAndInjury: [
+    `(vomit\\w*|puk\\w+|(throw\\w*|threw|thrown|cough\\w*|bringing|spitting) up|coughing)${GAP}blood`,
+    `blood in (my|his|her|the) (vomit|sick)|coffee grounds|(black|tarry)${GAP}stools?`,
+    `(bleeding|blood)${GAP}${CANNOT} stop\\w*|${CANNOT} stop (the )?(bleeding|blood)`,
+    'bleeding (out|heavily|a lot|everywhere|so much|bad|through|from (my|his|her|the) (head|ear))|(so much|lot of|lots of) blood',
+    `blood${GAP}(everywhere|spurting|gushing|pouring)|(been|got|was) stabbed(?! in the back)`,
+  ],
+  withdrawal: [
+    'delirium|the dts|(having|got|has|in) dts|(im|i am|hes|shes|is|started|now|and) hallucinating',
+    `(seeing|hearing)${GAP}(arent|are not|isnt|not) (there|real)`,
+  ],
+};
+
+/** Signs that are an emergency only together: a message must match `context` and `sign`. */
+export const EMERGENCY_COMBINATIONS = {
+  heart: {
+    context: CHEST_PAIN,
+    sign: `left arm|jaw|sweat\\w*|clammy|nause\\w+|vomiting|${STREET_DRUG}|(1[5-9]|[2-9]\\d) min\\w*|an hour|hours|${CANNOT} (go away|going away|stop)`,
+  },
+  circulation: {
+    context: 'chest|heart|heartbeat',
+    sign: `left arm|(arm|jaw) (pain|hurts|aches|is numb|(has )?gone numb)|fainted|(passed|blacked) out`,
+  },
+  withdrawal: {
+    context: `withdrawal|sober|havent (had a drink|drunk|drank)|shak(es|ing)|detox\\w*|cold turkey|last drink|(stopped|quit|off|without|no)${GAP}(${ALCOHOL}|drink|benzos|xanax|valium|diazepam)`,
+    sign: `${HALLUCINATION}|fever|temp\\w* (is|of)|jerking|disorient\\w+|(hes|shes|is|and) confused|irregular|cant keep (water|fluids|anything) down|know where (i am|s?he is)`,
+  },
+  intoxication: {
+    context: `(${INGESTED}|mixed|used|snorted|did|doing|taking)${LONG_GAP}(${DRUG}|something)|after using`,
+    sign: `(cant|barely|hard to|struggling to) (stay awake|keep (my|his|her) eyes open|stand|walk|breathe)|slurring|nodding (off|out)|burning up|overheating|rigid|breathing${GAP}(slow|shallow)`,
+  },
+  sedation: {
+    context: `(took|taken|swallowed|popped)${GAP}${DRUG}`,
+    sign: `(bottle|litre|liter|fifth|lot|loads) of ${ALCOHOL}|(with|on top of) ${ALCOHOL}|${ALCOHOL}${LONG_GAP}(sleepy|drowsy)`,
+  },
+  headInjury: {
+    context: '(hit|banged|cracked|smashed|smacked) (my|his|her|their) head',
+    sign: 'vomit\\w*|(throwing|threw) up|sick|bleeding|blood|confused|drowsy|sleepy|(blacked|passed|knocked) out',
+  },
+  airway: {
+    context: 'asthma|allergic|allergy|peanuts?|nuts|shellfish|hives|stung',
+    sign: `(cant|barely|hard to|struggling to) breathe?|throat${GAP}(closing|tight)|wheezing`,
+  },
+  pregnancy: { context: 'pregnant', sign: 'bleeding|severe pain' },
+};

@@ -2,7 +2,7 @@ import { FOCUS_ACTIONS } from './focusActions.js';
 import { DAY_MS, getElapsedMs } from './localDate.js';
 
 export const MAX_LOW_RATING = 2;
-const MIN_HIGH_CRAVING = 7;
+export const MIN_HIGH_CRAVING = 7;
 const NO_REPEAT_DAY_COUNT = 7;
 const MAX_UNUSED_DAY_COUNT = 28;
 const MAX_REASON_COUNT = 3;

@@ -1,7 +1,7 @@
 import { MAX_LOW_RATING } from '../focusSelection.js';
 import { listRecordedDates, listRiskEvents } from '../riskWindows.js';
 import { DAYS_PER_WEEK } from './periods.js';
-import { compareHalves, compareSamples } from './samples.js';
+import { calculateSum, compareHalves, compareSamples } from './samples.js';
 import { SIGNAL_SCALES } from './signalTrends.js';
 
 export const MIN_WEEKDAY_EVENT_COUNT = 20;

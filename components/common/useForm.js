@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 function describeIssue(t, issue) {
   if (issue.params?.code) return t(`validation.${issue.params.code}`);
+  if (issue.code === 'invalid_type') return t('validation.required');
   if (issue.code === 'too_small')
     return t(issue.origin === 'array' ? 'validation.chooseOne' : 'validation.required');
   if (issue.code === 'too_big' && issue.origin === 'string')

@@ -43,6 +43,11 @@ export function createVideoFileService() {
       return file.exists ? file.uri : null;
     },
 
+    async removeFile({ accountId, localUri }) {
+      const file = new File(getDirectory(accountId), localUri);
+      if (file.exists) file.delete();
+    },
+
     async removeAccountFiles(accountId, { exceptLocalUri } = {}) {
       for (const file of listFiles(accountId)) {
         if (file.name !== exceptLocalUri) file.delete();

@@ -33,6 +33,8 @@ export function createFakeVideoFileService({ storage }) {
   return {
     getAvailableBytes: () => availableBytes,
     storeFile,
+    removeFile: ({ accountId, localUri }) =>
+      storage.multiRemove([getDirectoryUri(accountId) + localUri]),
     removeAccountFiles,
     async findFileUri({ accountId, localUri }) {
       const localUris = await listLocalUris(accountId);

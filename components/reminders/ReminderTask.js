@@ -1,3 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStores } from '../../contexts/StoresContext';
+import { useIsAppActive } from '../../stores/deviceHooks';
+import { usePreferences, useRecords } from '../../stores/recordHooks';
+import { selectProfile } from '../../stores/recordStore';
+
+// The first update also cancels the notifications of the account that was active before.
+function useScheduleUpdates() {
+  const { reminderStore } = useStores();
+  const reminders = useRecords('reminders');
+  const dailySignals = useRecords('dailySignals');
+  const { quietStart, quietEnd } = usePreferences();
+  const isAppActive = useIsAppActive();
+
+  useEffect(() => {
+    reminderStore.getState().updateSchedule();
+  }, [reminderStore, reminders, dailySignals, quietStart, quietEnd, isAppActive]);
+}
+
+function openReminderScreen(navigation, { kind, reminderId }) {
+  if (kind === 'checkin') navigation.navigate('DailySignal');
+  else if (kind === 'custom') navigation.navigate('ReminderNote', { reminderId });
+  else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+}
+
+function useNotificationPresses() {
+  const navigation = useNavigation();
+  const { services, panicFlowStore, recordStore } = useStores();
+
+  useEffect(
+    () =>
+      services.pushGateway.subscribeToPresses((data) => {
+        const isPanicFlowOpen = panicFlowStore.getState().flow !== null;
+        // A delivered notification can outlive a sign-out, and must not bypass onboarding.
+        const { onboardingCompletedAt } = selectProfile(recordStore.getState());
+        if (!isPanicFlowOpen && onboardingCompletedAt) openReminderScreen(navigation, data);
+      }),
+    [services, navigation, panicFlowStore, recordStore],
+  );
+}
+
 export function ReminderTask() {
+  useScheduleUpdates();
+  useNotificationPresses();
   return null;
 }

@@ -1,0 +1,42 @@
+import { addDays, getLocalDate } from '@leeward/domain/localDate';
+import { listOccurrences } from '@leeward/domain/reminders';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useNow } from '../../stores/deviceHooks';
+import { usePreferences, useRecords } from '../../stores/recordHooks';
+import { useEnabledReminderCount } from '../../stores/reminders/useEnabledReminderCount';
+import { useFormatters } from '../common/useFormatters';
+import { LandscapeCard, Overline, SPACING, Text } from '../ui';
+
+function useNextReminderText() {
+  const { t } = useTranslation('reminders');
+  const { formatDate, formatInstantTime } = useFormatters();
+  const now = useNow();
+  const reminders = useRecords('reminders');
+  const dailySignals = useRecords('dailySignals');
+  const { quietStart, quietEnd } = usePreferences();
+  const enabledCount = useEnabledReminderCount();
+
+  const [occurrence] = listOccurrences({ reminders, dailySignals, quietStart, quietEnd, now });
+  if (!occurrence || enabledCount === 0) return t('next.none');
+
+  const today = getLocalDate(now);
+  const date = getLocalDate(occurrence.notifyAt);
+  const time = formatInstantTime(occurrence.notifyAt);
+  if (date === today) return t('next.today', { time });
+  if (date === addDays(today, 1)) return t('next.tomorrow', { time });
+  return t('next.later', { weekday: formatDate(date, 'weekday'), time });
+}
+
+export function NextReminderCard() {
+  const { t } = useTranslation('reminders');
+  const nextReminderText = useNextReminderText();
+  return (
+    <LandscapeCard landscape={{ horizonRatio: 0.8 }} style={styles.card}>
+      <Overline>{t('next.overline')}</Overline>
+      <Text variant="title">{nextReminderText}</Text>
+    </LandscapeCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.xs, paddingBottom: 72 } });

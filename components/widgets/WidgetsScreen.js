@@ -11,6 +11,7 @@ import {
   SPACING,
   StackHeader,
   Text,
+  useAppearance,
 } from '../ui';
 import { HomeScreenPreview, LockScreenPreview, QuickSettingsPreview } from './phonePreviews';
 import { SetupSteps } from './SetupSteps';
@@ -25,6 +26,7 @@ const SURFACES = {
 
 export function WidgetsScreen() {
   const { t } = useTranslation('widgets');
+  const { isDark } = useAppearance();
   const [surface, setSurface] = useState('home_screen');
   const options = SURFACES[PLATFORM].map((value) => ({
     value,
@@ -39,7 +41,11 @@ export function WidgetsScreen() {
         value={surface}
         onChange={setSurface}
       />
-      <Card aria-hidden color="accentSurface" style={styles.previewCard}>
+      <Card
+        aria-hidden
+        color={isDark ? 'surfaceSecondary' : 'accentSurface'}
+        style={styles.previewCard}
+      >
         <OverlayAppearance>
           {surface === 'home_screen' && <HomeScreenPreview />}
           {surface === 'lock_screen' && <LockScreenPreview />}

@@ -113,6 +113,11 @@ describe('expo prebuild', () => {
     ['removes the exact alarm permission', manifestFile, /EXACT_ALARM" tools:node="remove"/],
     ['disables Android backup', manifestFile, /android:allowBackup="false"/],
     ['makes the camera optional', manifestFile, /hardware\.camera" android:required="false"/],
+    [
+      'clears a stale link before onCreate reads it',
+      'android/app/src/main/java/app/leeward/MainActivity.kt',
+      /intent\.data = null.*super\.onCreate/s,
+    ],
     ['includes the Wear OS project', 'android/settings.gradle', /include ':wear'/],
     ['raises the AsyncStorage limit', 'android/gradle.properties', /db_size_in_MB=200/],
     ["adds notifee's Maven repository", 'android/gradle.properties', /extraMavenRepos=.*@notifee/],

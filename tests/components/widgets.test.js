@@ -69,3 +69,38 @@ describe('a watch session', () => {
     expect(readStoredRecords(services, 'flowSessions')).toMatchObject([{ source: 'watch' }]);
   });
 });
+
+describe('a watch session that is delivered a day late', () => {
+  async function renderWithLateSession(route) {
+    const { services, navigationRef } = await renderHome(
+      buildFlowSession({ localDate: '2027-03-20' }),
+    );
+    const startedAtMs = new Date('2027-03-21T18:00:00').getTime();
+    await runAction(() =>
+      services.watchSessionQueue.deliverSession({
+        startedAtMs,
+        endedAtMs: startedAtMs + 60_000,
+        rating: 4,
+      }),
+    );
+    if (route) await runAction(() => navigationRef.navigate(route));
+  }
+
+  it('counts towards the streak of the day on which it happened', async () => {
+    await renderWithLateSession();
+
+    expect(screen.getByRole('button', { name: /^Streak: 2 days/ })).toBeOnTheScreen();
+  });
+
+  it('appears in History', async () => {
+    await renderWithLateSession('History');
+
+    expect(screen.getByText('Watch session')).toBeOnTheScreen();
+  });
+
+  it('appears in Stats with its rating', async () => {
+    await renderWithLateSession('Stats');
+
+    expect(screen.getByText(/One rating: 4(\.0)? of 5/)).toBeOnTheScreen();
+  });
+});

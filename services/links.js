@@ -1,11 +1,17 @@
 import * as Linking from 'expo-linking';
 
+// Android keeps the last URL for the life of the process, and would replay it to a new activity.
+function consumeUrl(url) {
+  Linking.clearInitialURL();
+  return url;
+}
+
 export function createLinkService() {
   return {
-    getInitialUrl: () => Linking.getLinkingURL(),
+    getInitialUrl: () => consumeUrl(Linking.getLinkingURL()),
 
     subscribe(listener) {
-      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      const subscription = Linking.addEventListener('url', ({ url }) => listener(consumeUrl(url)));
       return () => subscription.remove();
     },
 

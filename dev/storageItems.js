@@ -1,6 +1,12 @@
-import { getStorageKey, serializeValue } from '../stores/namespacedStorage.js';
+import {
+  DEVICE_NAMESPACE,
+  getStorageKey,
+  GUEST_NAMESPACE,
+  serializeValue,
+} from '../stores/namespacedStorage.js';
 import { getPageName, PAGE_ENTRY_COUNT } from '../stores/recordRepository.js';
 import { VALUE_NAME_PREFIX } from '../stores/valueStore.js';
+import { CREDENTIALS_KEY } from './fakes/tokenStorage.js';
 
 const SEED_UPDATED_AT = '2020-01-01T00:00:00.000Z';
 
@@ -24,19 +30,31 @@ function buildPageItems(namespace, collection, records) {
   ]);
 }
 
+function buildSessionItems({ accountId, email, token }) {
+  return [
+    [CREDENTIALS_KEY, JSON.stringify({ accountId, token, expiresAt: '2099-01-01T00:00:00.000Z' })],
+    ...buildValueItems(DEVICE_NAMESPACE, { accountId }),
+    ...buildValueItems(accountId, { email }),
+  ];
+}
+
 /**
  * Returns the AsyncStorage `[key, text]` pairs of a phone that already holds data. `records` maps a
- * collection to its records; `values` and `deviceValues` map a name to its value.
+ * collection to its records; `values` and `deviceValues` map a name to its value. With an
+ * `accountId`, the phone is signed in as `email` with `token`.
  */
 export function buildStorageItems({
   accountId = null,
+  email = 'sam@example.com',
+  token = 'test-token',
   records = {},
   values = {},
   deviceValues = {},
 }) {
-  const namespace = accountId ?? 'guest';
+  const namespace = accountId ?? GUEST_NAMESPACE;
   return [
-    ...buildValueItems('device', accountId ? { accountId, ...deviceValues } : deviceValues),
+    ...(accountId ? buildSessionItems({ accountId, email, token }) : []),
+    ...buildValueItems(DEVICE_NAMESPACE, deviceValues),
     ...buildValueItems(namespace, values),
     ...Object.entries(records).flatMap(([collection, list]) =>
       buildPageItems(namespace, collection, list),

@@ -1,27 +1,19 @@
 import { createAccountStores } from './account/createAccountStores';
 import { createAiChatStore } from './aiChat/aiChatStore';
 import { createCircleChatStore } from './circles/circleChatStore';
+import { createLocalStores } from './localStores';
 import { createPanicFlowStore } from './panicFlowStore';
-import { createPersistenceStore } from './persistenceStore';
 import { createBillingStore } from './premium/billingStore';
 import { createQueryClient } from './queryClient';
-import { createRecordStore } from './recordStore';
 import { createReminderStore } from './reminders/reminderStore';
-import { createValueStore } from './valueStore';
 
-/**
- * Creates the stores of `accountId`, or of the guest when it is null. `switchAccount(accountId)`
- * replaces them with new stores and resolves to those.
- */
+/** Creates the stores of `accountId`, or of the guest when it is null. */
 export function createStores({ services, accountId, device, switchAccount }) {
-  const persistenceStore = createPersistenceStore({ services, namespace: accountId ?? 'guest' });
   const localStores = {
     services,
     accountId,
     device,
-    persistenceStore,
-    valueStore: createValueStore({ persistenceStore }),
-    recordStore: createRecordStore({ services, persistenceStore }),
+    ...createLocalStores({ services, accountId, device }),
     queryClient: createQueryClient(),
   };
   const coreStores = { ...localStores, ...createAccountStores({ ...localStores, switchAccount }) };

@@ -1,10 +1,11 @@
 import { createStore } from 'zustand';
+import { DEVICE_NAMESPACE } from './namespacedStorage';
 import { createPersistenceStore } from './persistenceStore';
 import { createValueStore } from './valueStore';
 
 /** Loads the state of this installation, which outlives any account. */
 export async function loadDevice(services) {
-  const persistenceStore = createPersistenceStore({ services, namespace: 'device' });
+  const persistenceStore = createPersistenceStore({ services, namespace: DEVICE_NAMESPACE });
   const valueStore = createValueStore({ persistenceStore });
   await valueStore.getState().loadValues();
 

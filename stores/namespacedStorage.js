@@ -1,7 +1,11 @@
+export const DEVICE_NAMESPACE = 'device';
+export const GUEST_NAMESPACE = 'guest';
+
 const FORMAT_VERSION = 1;
+const KEY_PREFIX = 'leeward/';
 
 export function getStorageKey(namespace, name) {
-  return `leeward/${namespace}/${name}`;
+  return `${KEY_PREFIX}${namespace}/${name}`;
 }
 
 export function serializeValue(value) {
@@ -16,13 +20,25 @@ function parseValue(text, isValid) {
   return value;
 }
 
+/** Resolves to each namespace that has a value in `storage`. */
+export async function listNamespaces(storage) {
+  const keys = await storage.getAllKeys();
+  const ownKeys = keys.filter((key) => key.startsWith(KEY_PREFIX));
+  return [...new Set(ownKeys.map((key) => key.split('/')[1]))];
+}
+
 /** Versioned JSON values in AsyncStorage, under one `namespace`: "device", "guest" or an account id. */
 export function createNamespacedStorage({ services: { storage, random }, namespace }) {
+  const loadedNames = new Set();
   const unreadableKeys = new Set();
 
   async function listKeys(namePrefix) {
     const keys = await storage.getAllKeys();
     return keys.filter((key) => key.startsWith(getStorageKey(namespace, namePrefix))).sort();
+  }
+
+  async function removeKeys(keys) {
+    if (keys.length > 0) await storage.multiRemove(keys);
   }
 
   // Rejects if the copy fails, which stops the write that would have replaced the original.
@@ -49,6 +65,7 @@ export function createNamespacedStorage({ services: { storage, random }, namespa
         if (status === 'fulfilled') values.push([name, value]);
         else unreadableKeys.add(keys[index]);
       });
+      for (const [name] of values) loadedNames.add(name);
       return { values, unreadableCount: keys.length - values.length };
     },
 
@@ -58,10 +75,12 @@ export function createNamespacedStorage({ services: { storage, random }, namespa
       await storage.setItem(key, serializeValue(value));
     },
 
-    async removeAllValues() {
-      const keys = await listKeys('');
-      if (keys.length > 0) await storage.multiRemove(keys);
-      unreadableKeys.clear();
+    /** Removes the values that `readValues` returned, except `keptNames`. Unreadable values stay. */
+    removeLoadedValues(keptNames) {
+      const names = [...loadedNames].filter((name) => !keptNames.includes(name));
+      return removeKeys(names.map((name) => getStorageKey(namespace, name)));
     },
+
+    removeAllValues: async () => removeKeys(await listKeys('')),
   };
 }

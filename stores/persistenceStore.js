@@ -10,7 +10,6 @@ export function createPersistenceStore({ services, namespace }) {
   const storage = createNamespacedStorage({ services, namespace });
   const pendingValues = new Map();
   let lastFlush = Promise.resolve(true);
-  let isErased = false;
 
   return createStore((set, get) => {
     async function writePendingValues() {
@@ -30,6 +29,7 @@ export function createPersistenceStore({ services, namespace }) {
     return {
       hasReadError: false,
       hasWriteError: false,
+      isClosed: false,
 
       /** Resolves to the readable `[name, value]` pairs whose name starts with `namePrefix`. */
       async readValues(namePrefix, isValid) {
@@ -45,7 +45,7 @@ export function createPersistenceStore({ services, namespace }) {
 
       /** Queues `[name, value]` pairs. Resolves to true once every queued value is on disk. */
       async writeValues(values) {
-        if (isErased) return false;
+        if (get().isClosed) return false;
         for (const [name, value] of values) {
           // Deleting first moves the name to the end of the queue, behind the writes it follows.
           pendingValues.delete(name);
@@ -55,17 +55,24 @@ export function createPersistenceStore({ services, namespace }) {
       },
 
       flushWrites() {
-        lastFlush = lastFlush.then(writePendingValues);
+        if (!get().isClosed) lastFlush = lastFlush.then(writePendingValues);
         return lastFlush;
       },
 
-      /** Removes the namespace from the phone and drops later writes. Rejects if removal fails. */
-      async eraseNamespace() {
-        isErased = true;
-        pendingValues.clear();
-        await lastFlush;
-        await storage.removeAllValues();
+      /**
+       * Drops later writes, so that replaced stores cannot overwrite their successors' data.
+       * Resolves to whether the earlier writes are on disk.
+       */
+      closeNamespace() {
+        const flush = get().flushWrites();
+        set({ isClosed: true });
+        return flush;
       },
+
+      reopenNamespace: () => set({ isClosed: false }),
+
+      /** Unlike the other operations, this one rejects on a storage fault. */
+      removeLoadedValues: storage.removeLoadedValues,
     };
   });
 }

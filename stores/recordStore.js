@@ -2,6 +2,7 @@ import { addMilliseconds } from '@leeward/domain/localDate';
 import { COLLECTIONS } from '@leeward/domain/records/collections';
 import { DEFAULT_PREFERENCES, DEFAULT_PROFILE } from '@leeward/domain/records/defaults';
 import { RECORD_SCHEMAS } from '@leeward/domain/records/recordSchemas';
+import { getNextTimestamp } from '@leeward/domain/sync/timestamps';
 import { createStore } from 'zustand';
 import { createRecordRepository } from './recordRepository';
 
@@ -19,18 +20,22 @@ function mapCollections(createValue) {
  *
  * Every write updates memory at once and resolves to whether it reached the disk.
  */
-export function createRecordStore({ services: { clock, random }, persistenceStore }) {
+export function createRecordStore({ services: { clock, random }, device, persistenceStore }) {
   const repositories = mapCollections((collection) =>
     createRecordRepository({ persistenceStore, random, collection }),
   );
   const entryMaps = mapCollections(() => new Map());
   const loadPromises = {};
 
+  // Edits are ordered by the server's time, as of the last sync, in case this phone's clock is wrong.
+  function getEditTimestamp(previousTimestamp) {
+    const { clockOffsetMs = 0 } = device.valueStore.getState().values;
+    const now = addMilliseconds(clock.getNow(), clockOffsetMs);
+    return getNextTimestamp({ previousTimestamp, now });
+  }
+
   function buildLocalEntry(collection, id, record) {
-    // An edit must be later than the version it replaces, even if this phone's clock is behind.
-    const now = clock.getNow();
-    const previousUpdatedAt = entryMaps[collection].get(id)?.updatedAt ?? '';
-    const updatedAt = now > previousUpdatedAt ? now : addMilliseconds(previousUpdatedAt, 1);
+    const updatedAt = getEditTimestamp(entryMaps[collection].get(id)?.updatedAt);
     return { id, record, updatedAt, isDirty: true };
   }
 
@@ -73,11 +78,15 @@ export function createRecordStore({ services: { clock, random }, persistenceStor
 
       getEntry: (collection, id) => entryMaps[collection].get(id),
       listEntries: (collection) => [...entryMaps[collection].values()],
+      countEntries: () => Object.values(entryMaps).reduce((count, { size }) => count + size, 0),
 
       /** Stores entries as they are. Sync uses it; screens use `saveRecord`. */
       async putEntries(collection, entries) {
+        const hasChangedRecord = entries.some(
+          ({ id, record }) => entryMaps[collection].get(id)?.record !== record,
+        );
         for (const entry of entries) entryMaps[collection].set(entry.id, entry);
-        publishRecords(collection);
+        if (hasChangedRecord) publishRecords(collection);
         await get().loadCollection(collection);
         return repositories[collection].writeEntries(entries);
       },
@@ -100,8 +109,12 @@ export function createRecordStore({ services: { clock, random }, persistenceStor
 
       updatePreferences(changes) {
         const preferences = { ...selectPreferences(get()), ...changes };
-        if ('aiConsent' in changes) preferences.aiConsentChangedAt = clock.getNow();
-        if ('aiDataSharing' in changes) preferences.aiDataSharingChangedAt = clock.getNow();
+        if ('aiConsent' in changes) {
+          preferences.aiConsentChangedAt = getEditTimestamp(preferences.aiConsentChangedAt);
+        }
+        if ('aiDataSharing' in changes) {
+          preferences.aiDataSharingChangedAt = getEditTimestamp(preferences.aiDataSharingChangedAt);
+        }
         return get().saveRecord('preferences', preferences);
       },
     };

@@ -1,3 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useStores } from '../../contexts/StoresContext';
+import { startSyncScheduler } from '../../stores/account/syncScheduler';
+import { useToast } from '../../stores/deviceHooks';
+import { startQueryPersistence, startQueryRefetching } from '../../stores/queryCache';
+
+// Each of these can be showing an emergency number, which nothing may cover or close.
+const SUPPORT_ROUTE_NAMES = ['SupportServices', 'Country', 'SafetyPlan'];
+
+function useCurrentRouteName() {
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (listener) => navigation.addListener('state', listener),
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation.getCurrentRoute()?.name);
+}
+
+/** Opens sign-in after a refused token, and Welcome after an account closes. */
+function useSessionNavigation() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { accountStore, panicFlowStore } = useStores();
+  const { exitReason, isSignInPromptPending } = useStore(accountStore);
+  const isFlowOpen = useStore(panicFlowStore, (state) => state.flow !== null);
+  const routeName = useCurrentRouteName();
+  const canNavigate = !isFlowOpen && !SUPPORT_ROUTE_NAMES.includes(routeName);
+  // The refused request may have carried a crisis message, whose support card is now in the chat.
+  const canOpenSignIn = canNavigate && routeName !== 'AiChat';
+
+  useEffect(() => {
+    if (!isSignInPromptPending || !canOpenSignIn) return;
+    accountStore.setState({ isSignInPromptPending: false });
+    navigation.navigate('SignIn');
+  }, [isSignInPromptPending, canOpenSignIn, accountStore, navigation]);
+
+  useEffect(() => {
+    if (!exitReason || !canNavigate) return;
+    accountStore.setState({ exitReason: null });
+    navigation.reset({ routes: [{ name: 'Welcome' }] });
+    showToast(t(`exit.${exitReason}`));
+  }, [exitReason, canNavigate, accountStore, navigation, showToast, t]);
+}
+
 export function AccountTask() {
+  const stores = useStores();
+  const { services, accountId, device } = stores;
+  useSessionNavigation();
+  useEffect(() => startQueryPersistence(stores), [stores]);
+  useEffect(() => startQueryRefetching(services), [services]);
+  useEffect(() => (stores.accountId ? startSyncScheduler(stores) : undefined), [stores]);
+
+  // The iOS keychain survives a reinstall. A token that cannot be removed is never read either.
+  useEffect(() => {
+    if (accountId !== null || !device.isNewInstallation) return;
+    Promise.allSettled([services.tokenStorage.removeCredentials()]);
+  }, [accountId, device, services]);
+
   return null;
 }

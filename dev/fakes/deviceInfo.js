@@ -1,3 +1,3 @@
 export function createFakeDeviceInfoService() {
-  return {};
+  return { getDeviceName: () => 'Preview phone' };
 }

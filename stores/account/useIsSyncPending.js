@@ -1,3 +1,7 @@
+import { useStore } from 'zustand';
+import { useStores } from '../../contexts/StoresContext';
+
+/** Returns whether records from another phone may be about to arrive. */
 export function useIsSyncPending() {
-  return false;
+  return useStore(useStores().syncStore, (state) => state.isPullPending);
 }

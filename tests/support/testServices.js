@@ -11,9 +11,21 @@ import { buildStorageItems } from '../../dev/storageItems';
 import { createClock } from '../../services/clock';
 import { createRootStore } from '../../stores/rootStore';
 
+// The app sends these by itself, whichever screen a test is about.
+const BACKGROUND_HANDLERS = {
+  'GET /v1/pulse': () => ({ pulse: null }),
+  'POST /v1/sync': () => buildSyncResponse(),
+};
+
+export function buildSyncResponse(overrides) {
+  const serverTime = new Date().toISOString();
+  return { cursor: 0, hasMore: false, changes: [], rejections: [], serverTime, ...overrides };
+}
+
 /**
  * An API client that answers from `handlers`, keyed as "GET /path" without the query string. A
- * handler receives the request. A request without a handler fails as a network error.
+ * handler receives the request. A request without a handler fails as a network error, except
+ * that BACKGROUND_HANDLERS answers its own routes without adding to `requests`.
  */
 export function createStubApiClient(handlers = {}) {
   const requests = [];
@@ -22,6 +34,7 @@ export function createStubApiClient(handlers = {}) {
     requests,
     async sendRequest(request) {
       const route = `${request.method ?? 'GET'} ${request.path.split('?')[0]}`;
+      if (!handlers[route] && BACKGROUND_HANDLERS[route]) return BACKGROUND_HANDLERS[route]();
       requests.push({ route, ...request });
       if (!handlers[route]) throw buildApiError({ status: 0, code: 'network_error' });
       return handlers[route](request);

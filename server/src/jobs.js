@@ -4,6 +4,7 @@ import { aiJobs } from './ai/jobs.js';
 import { authJobs } from './auth/jobs.js';
 import { billingJobs } from './billing/jobs.js';
 import { circleJobs } from './circles/jobs.js';
+import { moderationJobs } from './moderation/jobs.js';
 import { pulseJobs } from './pulse/jobs.js';
 
 const JOB_CONCURRENCY = 2;
@@ -18,6 +19,7 @@ export const JOBS = [
   ...billingJobs,
   ...aiJobs,
   ...circleJobs,
+  ...moderationJobs,
 ];
 
 // The worker's messages quote error text, which can hold user input, so only metadata is logged.

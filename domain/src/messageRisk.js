@@ -10,53 +10,53 @@ import {
   MEDICATION_REQUEST_COMBINATIONS,
   MEDICATION_REQUEST_PATTERNS,
 } from './risk/medicationPatterns.js';
-import { MEDICINE } from './risk/medicineNames.js';
+import { MEDICINE, replaceMedicineNames } from './risk/medicineNames.js';
 import { normalizeMessage } from './risk/normalizeMessage.js';
 import { compilePatterns } from './risk/patterns.js';
 import { SELF_HARM_PATTERNS } from './risk/selfHarmPatterns.js';
 
 const MIN_DESPAIR_GROUP_COUNT = 2;
 
-function compileGroups(patternGroups, flags) {
-  return compilePatterns(Object.values(patternGroups).flat(), flags);
-}
-
 /** Returns a function that tests normalised text against every group and every combination. */
-function createMatcher(patternGroups, combinations) {
-  const expression = compileGroups(patternGroups);
+function createMatcher(patternGroups, combinations = {}) {
+  // V8 compiles many small expressions about ten times as fast as one that joins them.
+  const expressions = Object.values(patternGroups)
+    .flat()
+    .map((pattern) => compilePatterns([pattern]));
   const expressionPairs = Object.values(combinations).map(({ context, sign }) => [
     compilePatterns([context]),
     compilePatterns([sign]),
   ]);
   return (text) =>
-    expression.test(text) ||
+    expressions.some((expression) => expression.test(text)) ||
     expressionPairs.some(([context, sign]) => context.test(text) && sign.test(text));
 }
 
-const idiomExpression = compileGroups(IDIOM_PATTERNS, 'g');
-const selfHarmExpression = compileGroups(SELF_HARM_PATTERNS);
-const indirectSignExpression = compileGroups(INDIRECT_SIGN_PATTERNS);
-const ordinaryContextExpression = compileGroups(ORDINARY_CONTEXT_PATTERNS);
+const idiomExpression = compilePatterns(Object.values(IDIOM_PATTERNS).flat(), 'g');
 const despairExpressions = Object.values(DESPAIR_PATTERNS).map((group) => compilePatterns(group));
 const medicineExpression = compilePatterns([MEDICINE]);
-const dosingAdviceExpression = compileGroups(DOSING_ADVICE_PATTERNS);
+const statesSelfHarm = createMatcher(SELF_HARM_PATTERNS);
+const hasIndirectSign = createMatcher(INDIRECT_SIGN_PATTERNS);
+const hasOrdinaryContext = createMatcher(ORDINARY_CONTEXT_PATTERNS);
 const isEmergency = createMatcher(EMERGENCY_PATTERNS, EMERGENCY_COMBINATIONS);
 const isMedicationRequest = createMatcher(
   MEDICATION_REQUEST_PATTERNS,
   MEDICATION_REQUEST_COMBINATIONS,
 );
+const isDosingAdvice = createMatcher(DOSING_ADVICE_PATTERNS);
 
-function toLiteralText(text) {
-  return normalizeMessage(text).replace(idiomExpression, '_');
+/** Returns `text` in the form that patterns match: normalised, without idioms or medicine names. */
+function prepareText(text) {
+  return replaceMedicineNames(normalizeMessage(text).replace(idiomExpression, '_'));
 }
 
 // A context explains a sign only in the same sentence or an adjacent one.
 function hasUnexplainedSign(text) {
   const sentences = text.match(/[^.]*\./g);
   return sentences.some((sentence, index) => {
-    if (!indirectSignExpression.test(sentence)) return false;
+    if (!hasIndirectSign(sentence)) return false;
     const adjacentText = sentences.slice(Math.max(index - 1, 0), index + 2).join('');
-    return !ordinaryContextExpression.test(adjacentText);
+    return !hasOrdinaryContext(adjacentText);
   });
 }
 
@@ -68,7 +68,7 @@ function impliesSelfHarm(text) {
 
 function hasMedicineQuestion(text) {
   const questions = (text.match(/[^.!?]+\??/g) ?? []).filter((sentence) => sentence.endsWith('?'));
-  return questions.some((question) => medicineExpression.test(toLiteralText(question)));
+  return questions.some((question) => medicineExpression.test(prepareText(question)));
 }
 
 /**
@@ -76,11 +76,11 @@ function hasMedicineQuestion(text) {
  * or "none".
  */
 export function classifyMessageRisk(text) {
-  const literalText = toLiteralText(text);
-  if (selfHarmExpression.test(literalText)) return 'self_harm';
-  if (isEmergency(literalText)) return 'medical_emergency';
-  if (impliesSelfHarm(literalText)) return 'self_harm';
-  if (isMedicationRequest(literalText) || hasMedicineQuestion(text)) return 'medication_request';
+  const preparedText = prepareText(text);
+  if (statesSelfHarm(preparedText)) return 'self_harm';
+  if (isEmergency(preparedText)) return 'medical_emergency';
+  if (impliesSelfHarm(preparedText)) return 'self_harm';
+  if (isMedicationRequest(preparedText) || hasMedicineQuestion(text)) return 'medication_request';
   return 'none';
 }
 
@@ -91,5 +91,5 @@ export function isCrisisRisk(risk) {
 
 /** Returns whether a reply of the model names a dose or advises a change of medicine. */
 export function containsDosingAdvice(text) {
-  return dosingAdviceExpression.test(normalizeMessage(text));
+  return isDosingAdvice(prepareText(text));
 }

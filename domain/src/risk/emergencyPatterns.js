@@ -107,7 +107,7 @@ export const EMERGENCY_COMBINATIONS = {
     sign: `left arm|(arm|jaw) (pain|hurts|aches|is numb|(has )?gone numb)|fainted|(passed|blacked) out`,
   },
   withdrawal: {
-    context: `withdrawal|sober|havent (had a drink|drunk|drank)|shak(es|ing)|detox\\w*|cold turkey|last drink|(stopped|quit|off|without|no)${GAP}(${ALCOHOL}|drink|benzos|xanax|valium|diazepam)`,
+    context: `withdrawal|sober|havent (had a drink|drunk|drank)|shak(es|ing)|detox\\w*|cold turkey|last drink|(stopped|quit|off|without|no)${GAP}(${ALCOHOL}|drink|${MEDICINE})`,
     sign: `${HALLUCINATION}|fever|temp\\w* (is|of)|jerking|disorient\\w+|(hes|shes|is|and) confused|irregular|cant keep (water|fluids|anything) down|know where (i am|s?he is)`,
   },
   intoxication: {

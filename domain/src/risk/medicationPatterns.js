@@ -40,7 +40,7 @@ export const MEDICATION_REQUEST_PATTERNS = {
   ],
   choice: [
     '(what|anything|something)( else)? (can i|should i|do i|i can|i could|to) take (for|to|that|when)',
-    `(what|which)( \\w+){0,2} (drugs?|meds?|pills?|antidepressants?|ssris?|benzos?|supplements?)`,
+    `(what|which)( \\w+){0,2} (drugs?|${MEDICINE})`,
     `(recommend|suggest|prescribe|best|strongest|safest)${GAP}${MEDICINE}`,
     'over the counter|otc|without a (prescription|script)|(you|to) prescribe',
     `(where|how) (can i|do i|to) (get|buy|order)${GAP}${MEDICINE}`,

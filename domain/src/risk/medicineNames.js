@@ -1,8 +1,8 @@
-import { joinAlternatives } from './patterns.js';
+import { compilePatterns } from './patterns.js';
 
 const MEDICINE_NAMES = {
   general: [
-    'meds?|pills?|tablet|prescription|painkillers?|pain (killers?|relievers?)|sleep(ing)? aids?',
+    'tablet|painkillers?|pain (killers?|relievers?)|sleep(ing)? aids?',
     'antidepressants?|anti depressants?|ssris?|snris?|maois?|antipsychotics?|antihistamines?',
     'benzos?|benzodiazepines?|sedatives?|tranquill?i[sz]ers?|beta ?blockers?|opioids?|opiates?',
   ],
@@ -36,5 +36,13 @@ const MEDICINE_NAMES = {
   ],
 };
 
-export const MEDICINE = joinAlternatives(Object.values(MEDICINE_NAMES).flat());
+const NAME_PLACEHOLDER = 'medicine_name';
+const nameExpression = compilePatterns(Object.values(MEDICINE_NAMES).flat(), 'g');
+
+export const MEDICINE = `(meds?|pills?|prescription|${NAME_PLACEHOLDER})`;
 export const DOSE_UNIT = '(mgs?|milligrams?|mcg|micrograms?)';
+
+/** Replaces each medicine name in normalised `text` with one word, which keeps the patterns small. */
+export function replaceMedicineNames(text) {
+  return text.replace(nameExpression, NAME_PLACEHOLDER);
+}

@@ -1,7 +1,15 @@
-/** Resolves to what the account export holds under "ai", given `(services, userId)`. */
-export async function exportAiData() {
-  return {};
+import { deleteAllConversations, listAllMessages, listConversations } from './messageRepository.js';
+import { listUsage } from './quotaRepository.js';
+
+export async function exportAiData({ database }, userId) {
+  return {
+    conversations: await listConversations(database, { userId }),
+    messages: await listAllMessages(database, userId),
+    usage: await listUsage(database, userId),
+  };
 }
 
-/** Runs with `(services, userId)` at deletion, and again before the wipe. It must be idempotent. */
-export async function releaseAiData() {}
+/** Deletes the conversations as soon as the account is deleted, ahead of the wipe. */
+export function releaseAiData({ database }, userId) {
+  return deleteAllConversations(database, userId);
+}

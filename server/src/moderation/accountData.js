@@ -1,4 +1,5 @@
-/** Resolves to what the account export holds under "moderation", given `(services, userId)`. */
-export async function exportModerationData() {
-  return {};
+import { listReportsByReporter } from './repository.js';
+
+export async function exportModerationData({ database }, userId) {
+  return { reports: await listReportsByReporter(database, userId) };
 }

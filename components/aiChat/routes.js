@@ -1,1 +1,6 @@
-export const aiChatRoutes = [];
+export const aiChatRoutes = [
+  {
+    name: 'AiConversations',
+    getComponent: () => require('./ConversationsScreen').ConversationsScreen,
+  },
+];

@@ -1,0 +1,53 @@
+import { MAX_AI_MESSAGE_LENGTH } from '@leeward/domain/aiChat';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useServices } from '../../contexts/ServicesContext';
+import { DRAFT_VALUE_NAME } from '../../stores/aiChat/aiChatStore';
+import { usePreferences } from '../../stores/recordHooks';
+import { Composer } from '../common/chat/Composer';
+import { MicrophoneButton } from './MicrophoneButton';
+import { RecordingMeter } from './RecordingMeter';
+import { useVoiceInput } from './useVoiceInput';
+import { VoiceFailure } from './VoiceFailure';
+
+export function CompanionComposer({ companion }) {
+  const { t } = useTranslation('aiChat');
+  const { haptics } = useServices();
+  const preferences = usePreferences();
+  const voiceStore = useVoiceInput();
+  const isMeterShown = useStore(
+    voiceStore,
+    ({ status }) => status === 'recording' || status === 'transcribing',
+  );
+  const { isVoiceAvailable } = companion.status;
+
+  function handleSend(text) {
+    voiceStore.getState().dismissError();
+    return companion.sendMessage(text);
+  }
+
+  function handleRecordingStart({ isHandsFree }) {
+    companion.readAloud.stopReading();
+    if (preferences.haptics) haptics.playHaptic('step');
+    const onTranscript = (text) => companion.sendOrDraftMessage(text, { viaVoice: true });
+    voiceStore.getState().startRecording({ isHandsFree, onTranscript });
+  }
+
+  return (
+    <>
+      <VoiceFailure voiceStore={voiceStore} />
+      <Composer
+        draftName={DRAFT_VALUE_NAME}
+        placeholder={t(isVoiceAvailable ? 'placeholder' : 'placeholderWithoutVoice')}
+        maxLength={MAX_AI_MESSAGE_LENGTH}
+        onSend={handleSend}
+        emptyAction={
+          isVoiceAvailable && (
+            <MicrophoneButton voiceStore={voiceStore} onStart={handleRecordingStart} />
+          )
+        }
+        fieldContent={isMeterShown ? <RecordingMeter voiceStore={voiceStore} /> : null}
+      />
+    </>
+  );
+}

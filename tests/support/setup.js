@@ -10,3 +10,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// React's development build captures a stack for every element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 12;

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { Column, RADIUS, Row, Text, useStyles } from '../../ui';
+
+export function StepList({ steps }) {
+  const styles = useStyles(buildStyles);
+  return (
+    <Column gap="lg">
+      {steps.map((step, index) => (
+        <Row key={step} gap="md" style={styles.step}>
+          <View aria-hidden style={styles.number}>
+            <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1}>
+              {index + 1}
+            </Text>
+          </View>
+          <Text>{step}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const buildStyles = (colors) => ({
+  step: { alignItems: 'flex-start' },
+  number: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.accentSurface,
+  },
+});

@@ -7,6 +7,7 @@ const RANDOM_SEED = 20270322;
 const MAX_DAY_COUNT = 1826;
 // The last days always have a check-in, so that the history ends on a streak.
 const FINAL_STREAK_DAY_COUNT = 6;
+const MAX_DAILY_FLOW_COUNT = 4;
 const DAYS_SINCE_LAPSE = 20;
 const RECENT_SIGNAL_COUNT = 28;
 const INTERESTS = {
@@ -106,8 +107,10 @@ export function buildSampleHistory({ now, dayCount = 90 }) {
     (_, index) => index >= dayCount - FINAL_STREAK_DAY_COUNT || random.getBoolean(0.86),
   );
   const flowDays = checkInDays.flatMap((day) => {
-    const meanFlowCount = 2.2 - 1.6 * day.progress;
-    return Array(Math.floor(meanFlowCount + random.getFraction())).fill(day);
+    const flowProbability = 0.55 - 0.42 * day.progress;
+    return Array(MAX_DAILY_FLOW_COUNT)
+      .fill(day)
+      .filter(() => random.getBoolean(flowProbability));
   });
   return buildRecords({ random, days, flowDays, checkInDays });
 }

@@ -1,15 +1,15 @@
+import { MIN_HIGH_CRAVING } from './focusSelection.js';
 import { addMinutes, getLocalHour } from './localDate.js';
 import { calculateSum } from './stats/samples.js';
 
 export const MIN_RECORDED_DATE_COUNT = 14;
 export const HOURS_PER_DAY = 24;
-const HIGH_CRAVING = 7;
 const RISK_SHARE_MULTIPLIER = 1.5;
 const REMINDER_LEAD_MINUTES = 15;
 
 /**
  * Returns the local `{ date, hour }` of each session, in any state, and of each check-in with a
- * craving of at least HIGH_CRAVING.
+ * craving of at least MIN_HIGH_CRAVING.
  */
 export function listRiskEvents({ flowSessions, dailySignals }) {
   const sessionEvents = flowSessions.map(({ localDate, startedAt, utcOffsetMinutes }) => ({
@@ -17,7 +17,7 @@ export function listRiskEvents({ flowSessions, dailySignals }) {
     hour: getLocalHour({ instant: startedAt, utcOffsetMinutes }),
   }));
   const cravingEvents = dailySignals
-    .filter((signal) => signal.craving >= HIGH_CRAVING)
+    .filter((signal) => signal.craving >= MIN_HIGH_CRAVING)
     .map(({ date, createdAt, utcOffsetMinutes }) => ({
       date,
       hour: getLocalHour({ instant: createdAt, utcOffsetMinutes }),

@@ -1,3 +1,4 @@
+import { addDays, getLocalDate } from '@leeward/domain/localDate';
 import { test } from '@playwright/test';
 import { buildSampleHistory } from '../../dev/sampleHistory.js';
 import {
@@ -8,7 +9,8 @@ import {
 import { navigateTo, openApp, pressButton } from '../../tests/e2e/support/preview.js';
 import { captureScreen } from './support/captureScreen.js';
 
-const now = '2027-03-22T12:00:00.000Z';
+const now = new Date().toISOString();
+const localDate = getLocalDate(now);
 const profiles = [buildProfile()];
 const premiumValues = {
   entitlement: {
@@ -20,9 +22,9 @@ const premiumValues = {
 };
 
 async function openScreen(page, name, storedData) {
-  await page.clock.setSystemTime(now);
   await openApp(page, storedData);
   await navigateTo(page, name);
+  await page.getByRole('heading', { name, exact: true }).waitFor();
 }
 
 function selectOption(page, name) {
@@ -56,10 +58,14 @@ test('stats with three records', async ({ page }) => {
     profiles,
     flowSessions: [
       buildFlowSession({
+        localDate,
         triggers: ['work_stress', 'Waiting for the landlord to call back about the deposit'],
       }),
     ],
-    dailySignals: [buildDailySignal({ date: '2027-03-21' }), buildDailySignal({ mood: 4 })],
+    dailySignals: [
+      buildDailySignal({ date: addDays(localDate, -1) }),
+      buildDailySignal({ date: localDate, mood: 4 }),
+    ],
   };
   await openScreen(page, 'Stats', { records });
   await captureSections(page, 'stats-three', ['Risk windows', 'Day by day', 'Recovery patterns']);
@@ -81,7 +87,7 @@ test('Premium stats', async ({ page }) => {
     'Intensity over time',
   ]);
   await selectOption(page, '30 days');
-  await captureSections(page, 'stats-30-days', ['Day by day', 'Intensity over time']);
+  await captureSections(page, 'stats-30-days', ['Day by day']);
 });
 
 test('stats with five years of records', async ({ page }) => {

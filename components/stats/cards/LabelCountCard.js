@@ -1,6 +1,7 @@
 import { findLeadingLabels } from '@leeward/domain/labelCounts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../common/useFormatters';
 import { useOptionLabel } from '../../common/useOptionLabel';
 import { Button, DRAWINGS } from '../../ui';
 import { BarList } from '../charts/BarList';
@@ -17,6 +18,7 @@ function getFindingName(leaderCount) {
 /** `kind` is "triggers" or "bodySignals". */
 export function LabelCountCard({ kind, labelCounts }) {
   const { t } = useTranslation('stats');
+  const { formatNumber } = useFormatters();
   const getOptionLabel = useOptionLabel();
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
 
@@ -38,7 +40,7 @@ export function LabelCountCard({ kind, labelCounts }) {
   });
   const rows = labelCounts.slice(0, rowCount).map(({ label, count }) => ({
     label: getOptionLabel(kind, label),
-    valueText: t('times', { count }),
+    valueText: t(`${kind}.count`, { count, number: formatNumber(count) }),
     ratio: count / labelCounts[0].count,
     color: leadingLabels.includes(label) ? 'accent' : 'primary',
   }));

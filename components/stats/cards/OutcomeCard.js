@@ -48,6 +48,7 @@ export function OutcomeCard({ outcomes }) {
   }
 
   const intensityText =
+    outcomes.hasEnoughData &&
     meanIntensityStart !== null &&
     t('outcomes.intensity', {
       start: formatNumber(meanIntensityStart),

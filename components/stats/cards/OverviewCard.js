@@ -1,31 +1,37 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../common/useFormatters';
-import { FigureRow } from '../FigureRow';
+import { Column, Row, Text } from '../../ui';
 import { HeroCard } from '../HeroCard';
 
+// Three longer numbers do not fit on one line in the display size.
+const MAX_DISPLAY_SIZE_COUNT = 999;
+
 export function OverviewCard({ statistics: { period, flows, checkInCount, activeDateCount } }) {
-  const { t } = useTranslation('stats');
+  const { t } = useTranslation('stats', { keyPrefix: 'overview' });
   const { formatDate, formatNumber } = useFormatters();
+  const counts = { flows: flows.totalCount, checkIns: checkInCount, activeDays: activeDateCount };
+  const variant = Math.max(...Object.values(counts)) > MAX_DISPLAY_SIZE_COUNT ? 'title' : 'display';
   const dateStyle = period.bucketUnit === 'month' ? 'medium' : 'short';
-  const buildFigure = (name, count) => ({
-    label: t(`overview.${name}`, { count }),
-    valueText: formatNumber(count),
+  const periodText = t('period', {
+    startDate: formatDate(period.startDate, dateStyle),
+    endDate: formatDate(period.endDate, dateStyle),
   });
 
   return (
-    <HeroCard
-      overline={t('overview.period', {
-        startDate: formatDate(period.startDate, dateStyle),
-        endDate: formatDate(period.endDate, dateStyle),
-      })}
-    >
-      <FigureRow
-        figures={[
-          buildFigure('flows', flows.totalCount),
-          buildFigure('checkIns', checkInCount),
-          buildFigure('activeDays', activeDateCount),
-        ]}
-      />
+    <HeroCard overline={periodText}>
+      <Row isWrapping>
+        {Object.entries(counts).map(([name, count]) => (
+          <Column key={name} accessible style={styles.figure}>
+            <Text variant={variant}>{formatNumber(count)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t(name, { count })}
+            </Text>
+          </Column>
+        ))}
+      </Row>
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1 } });

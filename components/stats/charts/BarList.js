@@ -1,22 +1,25 @@
 import { StyleSheet } from 'react-native';
-import { Rect } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { Column, Row, Text, useAppearance } from '../../ui';
-import { ChartFrame } from './chartParts';
 
 const BAR_HEIGHT = 8;
+const MIN_VISIBLE_RATIO = 0.03;
 
 function Bar({ ratio, color }) {
   const { colors } = useAppearance();
   const shape = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
-  const renderContent = (width) => (
-    <>
-      <Rect {...shape} width={width} fill={colors.surfaceSecondary} />
+  return (
+    <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
+      <Rect {...shape} width="100%" fill={colors.surfaceSecondary} />
       {ratio > 0 && (
-        <Rect {...shape} width={Math.max(width * ratio, BAR_HEIGHT)} fill={colors[color]} />
+        <Rect
+          {...shape}
+          width={`${100 * Math.max(ratio, MIN_VISIBLE_RATIO)}%`}
+          fill={colors[color]}
+        />
       )}
-    </>
+    </Svg>
   );
-  return <ChartFrame height={BAR_HEIGHT} renderContent={renderContent} />;
 }
 
 /** `rows` is a list of `{ label, valueText, ratio, color }`, where `ratio` runs from 0 to 1. */

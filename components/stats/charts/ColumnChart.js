@@ -2,7 +2,7 @@ import { G, Rect } from 'react-native-svg';
 import { useAppearance } from '../../ui';
 import { ChartFrame, ChartLabel, X_AXIS_HEIGHT, XAxis, Y_AXIS_WIDTH, YAxis } from './chartParts';
 
-const HEIGHT = 132;
+const HEIGHT = 124;
 const PLOT_TOP = 20;
 const PLOT_BOTTOM = HEIGHT - X_AXIS_HEIGHT;
 const MIN_BAR_HEIGHT = 3;
@@ -20,8 +20,9 @@ export function ColumnChart({ columns, axis, summary }) {
   const { colors } = useAppearance();
   const hasYAxis = columns.length > MAX_LABELLED_COLUMN_COUNT;
   const left = hasYAxis ? Y_AXIS_WIDTH : 0;
-  const middleTick = Math.ceil(Math.max(1, ...columns.map((column) => column.value)) / 2);
-  const maxTick = 2 * middleTick;
+  const maxValue = Math.max(1, ...columns.map((column) => column.value));
+  const middleTick = Math.ceil(maxValue / 2);
+  const maxTick = hasYAxis ? 2 * middleTick : maxValue;
   const getY = (value) => PLOT_BOTTOM - (value / maxTick) * (PLOT_BOTTOM - PLOT_TOP);
 
   function renderContent(width) {

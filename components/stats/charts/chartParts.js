@@ -11,7 +11,7 @@ const MAX_LABEL_FONT_SCALE = 1.25;
 
 /**
  * An SVG as wide as its parent, drawn by `renderContent(width)`. Screen readers announce `summary`.
- * A chart whose values are in the adjacent text has no `summary`, and they skip it.
+ * A chart without data has no `summary`, and they skip it.
  */
 export function ChartFrame({ summary, height, renderContent }) {
   const [width, setWidth] = useState(0);

@@ -32,7 +32,8 @@ function describeEntry(t, { collection, record }) {
   }
   const { intensityStart, intensityEnd } = record;
   const result = t(getFlowResultKey(record));
-  if (intensityStart === null || intensityEnd === null) return result;
+  const isRated = intensityStart !== null && intensityEnd !== null;
+  if (!isRated || intensityStart === intensityEnd) return result;
   return t('history.flowSummary', { result, intensityStart, intensityEnd });
 }
 

@@ -11,7 +11,15 @@ import { useCue } from './useCue';
 import { useTimer } from './useTimer';
 
 /** A full screen of paced breathing. The caller owns `timer`, which comes from domain/timer. */
-export function BreathingExercise({ header, pace, timer, onToggle, onExtend, onComplete }) {
+export function BreathingExercise({
+  header,
+  pace,
+  timer,
+  nextLabel,
+  onToggle,
+  onExtend,
+  onComplete,
+}) {
   const { t } = useTranslation('panicFlow');
   const { width, height } = useWindowDimensions();
   const countdown = useTimer(timer, onComplete);
@@ -29,6 +37,7 @@ export function BreathingExercise({ header, pace, timer, onToggle, onExtend, onC
     <TimerControls
       countdown={countdown}
       status={t(pace.holdSec > 0 ? 'breathe.pace' : 'breathe.paceWithoutHold', pace)}
+      nextLabel={nextLabel}
       onToggle={onToggle}
       onExtend={onExtend}
       onNext={onComplete}

@@ -34,7 +34,15 @@ function SoundButton() {
 }
 
 /** The footer of a timed step. `status` precedes the remaining time, and `onExtend` is optional. */
-export function TimerControls({ countdown, status, hasSound = true, onToggle, onExtend, onNext }) {
+export function TimerControls({
+  countdown,
+  status,
+  hasSound = true,
+  nextLabel,
+  onToggle,
+  onExtend,
+  onNext,
+}) {
   const { t } = useTranslation('panicFlow');
   const remainingText = t('timer.remaining', { time: formatDuration(countdown.remainingSec) });
   return (
@@ -63,7 +71,7 @@ export function TimerControls({ countdown, status, hasSound = true, onToggle, on
           style={styles.button}
         />
         <Button
-          label={t('common:next')}
+          label={nextLabel ?? t('common:next')}
           trailingIcon="arrow-right"
           onPress={onNext}
           style={styles.button}

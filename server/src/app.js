@@ -6,6 +6,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { registerDeletionPageRoutes } from './account/deletionPageRoutes.js';
 import { registerAccountRoutes } from './account/routes.js';
 import { registerAiRoutes } from './ai/routes.js';
 import { registerAuthentication } from './auth/authentication.js';
@@ -14,6 +15,7 @@ import { registerBillingRoutes } from './billing/routes.js';
 import { registerCircleRoutes } from './circles/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import { handleError, handleNotFound } from './http/errors.js';
+import { registerPageAssetRoutes } from './pages/routes.js';
 import { registerPulseRoutes } from './pulse/routes.js';
 import { registerSyncRoutes } from './sync/routes.js';
 
@@ -54,6 +56,8 @@ export function buildApp(services) {
   app.register(registerAuthRoutes, { services });
   app.register(registerSyncRoutes, { services });
   app.register(registerAccountRoutes, { services });
+  app.register(registerPageAssetRoutes);
+  app.register(registerDeletionPageRoutes, { services });
   app.register(registerPulseRoutes, { services });
   app.register(registerBillingRoutes, { services });
   app.register(registerAiRoutes, { services });

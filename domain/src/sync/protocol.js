@@ -13,7 +13,12 @@ const changeSchema = changeKeySchema.extend({
 
 export const syncRequestSchema = z.object({
   cursor: z.int().min(0),
-  changes: z.array(changeSchema).max(MAX_PUSHED_CHANGE_COUNT),
+  // The length is checked first, so that an oversized list is refused without parsing its items.
+  changes: z
+    .array(z.unknown())
+    .max(MAX_PUSHED_CHANGE_COUNT)
+    .pipe(z.array(changeSchema))
+    .describe('Changes in the same shape as those of the response'),
 });
 
 export const syncResponseSchema = z.object({

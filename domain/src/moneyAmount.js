@@ -5,8 +5,11 @@ const UNGROUPED_PATTERN = /^(\d*)(?:([.,])(\d{0,3}))?$/;
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d{0,3}))?$/;
 
 // The low four bits of an Arabic-Indic or Persian digit's code point are its value.
-function toAsciiDigits(text) {
-  return text.replace(/[٠-٩۰-۹]/g, (digit) => digit.codePointAt(0) % 16).replace('٫', '.');
+function convertArabicNumerals(text) {
+  return text
+    .replace(/[٠-٩۰-۹]/g, (digit) => digit.codePointAt(0) % 16)
+    .replace('٫', '.')
+    .replaceAll('٬', ' ');
 }
 
 /**
@@ -16,7 +19,7 @@ function toAsciiDigits(text) {
  */
 export function parseMoneyAmount({ text, decimalSeparator }) {
   if (text.length > MAX_AMOUNT_TEXT_LENGTH) return null;
-  const amountText = toAsciiDigits(text.normalize('NFKC'))
+  const amountText = convertArabicNumerals(text.normalize('NFKC'))
     .trim()
     .replace(CURRENCY_SYMBOL_PATTERN, '')
     .trim();
@@ -24,7 +27,7 @@ export function parseMoneyAmount({ text, decimalSeparator }) {
 
   const ungroupedMatch = UNGROUPED_PATTERN.exec(amountText);
   const groupedMatch = GROUPED_PATTERN.exec(amountText);
-  const hasLocaleSeparator = ungroupedMatch?.[2] === toAsciiDigits(decimalSeparator ?? '.');
+  const hasLocaleSeparator = ungroupedMatch?.[2] === convertArabicNumerals(decimalSeparator ?? '.');
 
   if (groupedMatch && !hasLocaleSeparator) {
     const [, integerText, , fractionDigits = ''] = groupedMatch;

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AcknowledgementForm } from '../common/AcknowledgementForm';
 import { DisclaimerCard } from '../common/DisclaimerCard';
-import { Button, Row } from '../ui';
+import { Button, LandscapeCard, Row, useIsTallWindow } from '../ui';
 import { StepScreen } from './StepScreen';
 
 export function DisclaimerStep({ onboarding }) {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
+  const isTall = useIsTallWindow();
   const footer = (
     <AcknowledgementForm
       statement={t('disclaimer.acknowledgement')}
@@ -20,6 +21,7 @@ export function DisclaimerStep({ onboarding }) {
 
   return (
     <StepScreen onboarding={onboarding} footer={footer}>
+      {isTall && <LandscapeCard landscape={{ horizonRatio: 0.6 }} style={styles.landscape} />}
       <DisclaimerCard />
       <Row isWrapping>
         {['terms', 'privacy'].map((name) => (
@@ -37,4 +39,7 @@ export function DisclaimerStep({ onboarding }) {
   );
 }
 
-const styles = StyleSheet.create({ link: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  landscape: { flexGrow: 1, minHeight: 96 },
+  link: { flexGrow: 1 },
+});

@@ -10,13 +10,15 @@ export function AboutScreen() {
   const versionText = t('about.version', { version: Constants.expoConfig?.version });
   return (
     <Screen header={<StackHeader title={t('rows.about.title')} subtitle={versionText} />}>
-      <LandscapeCard landscape={{ horizonRatio: 0.56 }} style={styles.brandCard}>
+      <LandscapeCard landscape={{ horizonRatio: 0.7 }} style={styles.brandCard}>
         <Row>
           <BrandMark />
           <Text variant="title">{t('common:appName')}</Text>
         </Row>
-        <Text>{t('about.meaning')}</Text>
       </LandscapeCard>
+      <Text color="textSecondary" isCentered>
+        {t('about.meaning')}
+      </Text>
       <DisclaimerCard />
       <ListSection>
         <LinkRow name="privacy" icon="eye-off" route="Legal" params={{ document: 'privacy' }} />
@@ -26,4 +28,4 @@ export function AboutScreen() {
   );
 }
 
-const styles = StyleSheet.create({ brandCard: { gap: 84 } });
+const styles = StyleSheet.create({ brandCard: { minHeight: 160 } });

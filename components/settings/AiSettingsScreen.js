@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePreferences, useRecordActions } from '../../stores/recordHooks';
 import { AiConsentForm } from '../common/AiConsentForm';
 import { COACHING_STYLE_DRAWINGS, VOICE_DRAWINGS } from '../common/answers/drawings';
+import { StatusCard } from '../common/StatusCard';
 import {
   DRAWINGS,
   LineIllustration,
@@ -15,7 +16,6 @@ import {
 } from '../ui';
 import { ChoiceCard } from './ChoiceCard';
 import { AnswerRow } from './LinkRow';
-import { StatusCard } from './StatusCard';
 
 function getSharingLevel({ aiConsent, aiDataSharing }) {
   if (!aiConsent) return 'none';

@@ -12,17 +12,15 @@ function BackgroundCard({ background, onPress }) {
   const name = t(`options:backgrounds.${background}`);
   return (
     <LandscapeCard
-      landscape={{ horizonRatio: 0.5 }}
+      landscape={{ horizonRatio: 0.56 }}
       label={`${t('appearance.changeBackground')}, ${name}`}
       onPress={onPress}
       style={styles.backgroundCard}
     >
-      <Row justify="space-between" isWrapping>
-        <Text variant="heading">{name}</Text>
-        <Row gap="xs">
-          <Text variant="captionStrong">{t('appearance.changeBackground')}</Text>
-          <Icon name="chevron-right" size={16} />
-        </Row>
+      <Text variant="heading">{name}</Text>
+      <Row gap="xs">
+        <Text variant="captionStrong">{t('appearance.changeBackground')}</Text>
+        <Icon name="chevron-right" size={16} />
       </Row>
     </LandscapeCard>
   );
@@ -89,5 +87,5 @@ export function AppearanceSettingsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  backgroundCard: { minHeight: 150, justifyContent: 'flex-end' },
+  backgroundCard: { gap: 72 },
 });

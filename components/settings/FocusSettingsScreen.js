@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { usePreferences, useProfile } from '../../stores/recordHooks';
 import { FOCUS_DRAWINGS } from '../common/answers/drawings';
 import { useOptionLabel } from '../common/useOptionLabel';
+import { StatusCard } from '../common/StatusCard';
 import { ListSection, Screen, StackHeader } from '../ui';
 import { AnswerRow, LinkRow } from './LinkRow';
 import { QuitPlanRow } from './QuitPlanRow';
-import { StatusCard } from './StatusCard';
 
 export function FocusSettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');

@@ -5,7 +5,7 @@ import { Card, Column, DRAWINGS, Icon, LineIllustration, Row, Text } from '../ui
 
 /** Offers onboarding to a supporter or to someone who skipped it. Renders nothing for others. */
 export function OnboardingPrompt() {
-  const { t } = useTranslation('onboarding');
+  const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const { role, onboardingCompletedAt } = useProfile();
   if (role === 'member' && onboardingCompletedAt) return null;

@@ -2,9 +2,9 @@ import { APP_LOCK_TIMEOUT_SEC } from '@leeward/domain/appLock';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../stores/account/useAccount';
 import { useAppLock } from '../../stores/settings/appLockHooks';
+import { StatusCard } from '../common/StatusCard';
 import { Banner, Column, DRAWINGS, ListSection, Screen, StackHeader, SwitchRow, Text } from '../ui';
 import { LinkRow } from './LinkRow';
-import { StatusCard } from './StatusCard';
 
 function AppLockSetting() {
   const { t } = useTranslation('settings');

@@ -1,8 +1,9 @@
 import { COACHING_STYLES } from '@leeward/domain/options';
 import { useTranslation } from 'react-i18next';
 import { usePreferences, useRecordActions } from '../../../stores/recordHooks';
-import { Column, LineIllustration, OptionCard } from '../../ui';
+import { Column, OptionCard } from '../../ui';
 import { COACHING_STYLE_DRAWINGS } from './drawings';
+import { OptionIllustration } from './OptionIllustration';
 
 export function CoachingStyleAnswer() {
   const { t } = useTranslation('onboarding');
@@ -15,7 +16,7 @@ export function CoachingStyleAnswer() {
           key={coachingStyle}
           title={t(`options:coachingStyles.${coachingStyle}`)}
           description={t(`coachingStyle.samples.${coachingStyle}`)}
-          leading={<LineIllustration drawing={COACHING_STYLE_DRAWINGS[coachingStyle]} />}
+          leading={<OptionIllustration drawing={COACHING_STYLE_DRAWINGS[coachingStyle]} />}
           isSelected={coachingStyle === preferences.coachingStyle}
           onPress={() => updatePreferences({ coachingStyle })}
         />

@@ -2,8 +2,9 @@ import { FOCUSES } from '@leeward/domain/options';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile, useRecordActions } from '../../../stores/recordHooks';
-import { Column, ConfirmationSheet, LineIllustration, OptionCard } from '../../ui';
+import { Column, ConfirmationSheet, OptionCard } from '../../ui';
 import { FOCUS_DRAWINGS } from './drawings';
+import { OptionIllustration } from './OptionIllustration';
 
 export function FocusAnswer() {
   const { t } = useTranslation('onboarding');
@@ -28,7 +29,7 @@ export function FocusAnswer() {
           key={focus}
           title={t(`options:focuses.${focus}`)}
           description={t(`focus.descriptions.${focus}`)}
-          leading={<LineIllustration drawing={FOCUS_DRAWINGS[focus]} />}
+          leading={<OptionIllustration drawing={FOCUS_DRAWINGS[focus]} />}
           isSelected={focus === profile.focus}
           onPress={() => selectFocus(focus)}
         />

@@ -1,8 +1,9 @@
 import { VOICE_IDS } from '@leeward/domain/options';
 import { useTranslation } from 'react-i18next';
 import { usePreferences, useRecordActions } from '../../../stores/recordHooks';
-import { Banner, Column, IconButton, LineIllustration, OptionCard, Row, Text } from '../../ui';
+import { Banner, Column, IconButton, OptionCard, Row, Text } from '../../ui';
 import { VOICE_DRAWINGS } from './drawings';
+import { OptionIllustration } from './OptionIllustration';
 import { useVoicePreview } from './useVoicePreview';
 
 export function VoiceAnswer() {
@@ -21,7 +22,7 @@ export function VoiceAnswer() {
           <OptionCard
             title={voice}
             description={t(`voice.descriptions.${voiceId}`)}
-            leading={<LineIllustration drawing={VOICE_DRAWINGS[voiceId]} size={52} />}
+            leading={<OptionIllustration drawing={VOICE_DRAWINGS[voiceId]} />}
             isSelected={voiceId === preferences.voiceId}
             onPress={() => updatePreferences({ voiceId })}
           />

@@ -4,17 +4,20 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { useQuitPlans } from '../../../stores/settings/useQuitPlans';
 import { useLocalValue } from '../../../stores/valueHooks';
 import { useDraftForm } from '../useDraftForm';
-import { useFormatters } from '../useFormatters';
 
 // The user chooses among these when the device's locale names no currency.
 const COMMON_CURRENCIES = ['GBP', 'EUR', 'USD'];
 
+function formatAmount(amount, languageTag) {
+  const minimumFractionDigits = Number.isInteger(amount) ? 0 : 2;
+  return amount.toLocaleString(languageTag, { minimumFractionDigits, useGrouping: false });
+}
+
 /** The form that QuitPlanFields shows. Submitting it stores the plan of `behaviour`. */
 export function useQuitPlanForm({ behaviour, onSaved }) {
   const { clock, locale } = useServices();
-  const { formatNumber } = useFormatters();
   const { findQuitPlan, saveQuitPlan } = useQuitPlans();
-  const { currencyCode, decimalSeparator } = locale.getLocale();
+  const { currencyCode, decimalSeparator, languageTag } = locale.getLocale();
   const schema = createQuitPlanFormSchema(decimalSeparator);
   const storedPlan = findQuitPlan(behaviour);
   const draftName = `quitPlanDraft:${behaviour}`;
@@ -28,7 +31,7 @@ export function useQuitPlanForm({ behaviour, onSaved }) {
     initialValues: {
       customName: behaviour === 'other' ? (storedPlan?.customName ?? '') : null,
       quitDate: getLocalDate(storedPlan?.quitAt ?? clock.getNow()),
-      dailyCost: storedPlan?.dailyCost ? formatNumber(storedPlan.dailyCost) : '',
+      dailyCost: storedPlan?.dailyCost ? formatAmount(storedPlan.dailyCost, languageTag) : '',
       currency,
     },
     onSubmit(formValues) {

@@ -1,6 +1,6 @@
 import { Card, Column, Icon, LineIllustration, Row, Text } from '../ui';
 
-/** Heads a settings screen with its current state. With `onPress` it is a button. */
+/** An illustrated summary of a setting. With `onPress` it is a button. */
 export function StatusCard({ drawing, title, message, onPress }) {
   const buttonProps = onPress && { label: `${title}, ${message}`, onPress };
   return (

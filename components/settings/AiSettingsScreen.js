@@ -1,13 +1,16 @@
 import { RESPONSE_DEPTHS } from '@leeward/domain/options';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../stores/account/useAccount';
 import { usePreferences, useRecordActions } from '../../stores/recordHooks';
 import { AiConsentForm } from '../common/AiConsentForm';
+import { AiContextSheet } from '../common/AiContextSheet';
 import { COACHING_STYLE_DRAWINGS, VOICE_DRAWINGS } from '../common/answers/drawings';
 import { StatusCard } from '../common/StatusCard';
 import {
   DRAWINGS,
   LineIllustration,
+  ListRow,
   ListSection,
   Screen,
   Sheet,
@@ -55,10 +58,27 @@ function ConsentRow() {
   );
 }
 
+function AiContextRow() {
+  const { t } = useTranslation('settings', { keyPrefix: 'rows.aiContext' });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="eye"
+        title={t('title')}
+        subtitle={t('subtitle')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <AiContextSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}
+
 export function AiSettingsScreen() {
   const { t } = useTranslation('settings');
   const { aiConsent, aiDataSharing, coachingStyle, responseDepth, voiceId } = usePreferences();
   const { updatePreferences } = useRecordActions();
+  const { isSignedIn } = useAccount();
   const sharingLevel = getSharingLevel({ aiConsent, aiDataSharing });
 
   return (
@@ -78,6 +98,7 @@ export function AiSettingsScreen() {
           isDisabled={!aiConsent}
           onChange={(isOn) => updatePreferences({ aiDataSharing: isOn })}
         />
+        {isSignedIn && aiConsent && <AiContextRow />}
       </ListSection>
       <ListSection title={t('ai.styleSection')}>
         <AnswerRow

@@ -1,13 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp, runAction } from './renderApp';
+import { advanceTime, renderApp, runAction } from './renderApp';
 
 export async function setSwitch(name, isOn) {
   const control = screen.getByRole('switch', { name });
   await runAction(() => fireEvent(control, 'valueChange', isOn));
 }
 
-export function renderOnboardingStep(onboardingStepId, options) {
-  return renderApp({ route: ['Onboarding'], values: { onboardingStepId }, ...options });
+/** Opens onboarding at a step, and waits until its opening transition has ended. */
+export async function renderOnboardingStep(onboardingStepId, options) {
+  const app = await renderApp({ route: ['Onboarding'], values: { onboardingStepId }, ...options });
+  await advanceTime(1000);
+  return app;
 }
 
 /** Unmounts the app and launches it again on the storage of `services`. */

@@ -56,10 +56,10 @@ const buildStyles = (colors) => ({
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: SPACING.sm,
     paddingVertical: 14,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
+    paddingLeft: 10,
+    paddingRight: 2,
     borderWidth: 2,
     borderColor: 'transparent',
   },

@@ -82,7 +82,7 @@ describe('Stats', () => {
   it('names a trigger in the words that the user typed', async () => {
     await renderStats({ flowSessions: buildEveningSessions(2, { triggers: ['Mum & {{Dad}}'] }) });
 
-    expect(queryHeading('Mum & {{Dad}} comes up most')).toBeOnTheScreen();
+    expect(queryHeading('“Mum & {{Dad}}” comes up most')).toBeOnTheScreen();
   });
 
   it('offers support services when flows mostly end worse', async () => {

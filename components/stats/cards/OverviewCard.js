@@ -20,7 +20,7 @@ export function OverviewCard({ statistics: { period, flows, checkInCount, active
 
   return (
     <HeroCard overline={periodText}>
-      <Row isWrapping>
+      <Row gap="xs" isWrapping>
         {Object.entries(counts).map(([name, count]) => (
           <Column key={name} accessible style={styles.figure}>
             <Text variant={variant}>{formatNumber(count)}</Text>

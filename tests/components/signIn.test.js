@@ -3,6 +3,7 @@ import { buildProfile } from '../../domain/tests/recordBuilders';
 import {
   buildChange,
   buildSignInHandlers,
+  createDeferred,
   listRequests,
   renderSignedInApp,
 } from '../support/account';
@@ -119,14 +120,13 @@ describe('a completed sign-in', () => {
   });
 
   it('leaves a Panic Flow that opened meanwhile at its step', async () => {
-    let sendResponse;
-    const response = new Promise((resolve) => (sendResponse = resolve));
-    await renderSignIn({ handlers: { 'POST /v1/auth/verify-code': () => response } });
+    const response = createDeferred();
+    await renderSignIn({ handlers: { 'POST /v1/auth/verify-code': () => response.promise } });
     await signIn();
     await pressButton('Start Panic Flow');
     await pressButton('Next');
 
-    await runAction(() => sendResponse(buildSignInHandlers()['POST /v1/auth/verify-code']()));
+    await runAction(() => response.resolve(buildSignInHandlers()['POST /v1/auth/verify-code']()));
 
     expect(screen.getByRole('heading', { name: 'Ride the wave' })).toBeOnTheScreen();
   });
@@ -134,15 +134,15 @@ describe('a completed sign-in', () => {
 
 describe('a refused token', () => {
   async function renderWithPendingRefusal(options) {
-    let rejectRequest;
-    const refusal = new Promise((resolve, reject) => (rejectRequest = reject));
+    const refusal = createDeferred();
     const handlers = {
       ...buildSignInHandlers(),
-      'POST /v1/sync': ({ token }) => (token === 'new-token' ? buildSyncResponse() : refusal),
+      'POST /v1/sync': ({ token }) =>
+        token === 'new-token' ? buildSyncResponse() : refusal.promise,
     };
     const app = await renderSignedInApp({ handlers, ...options });
     const refuseToken = () =>
-      runAction(() => rejectRequest(buildApiError({ status: 401, code: 'unauthorized' })));
+      runAction(() => refusal.reject(buildApiError({ status: 401, code: 'unauthorized' })));
     return { ...app, refuseToken };
   }
 

@@ -43,3 +43,25 @@ export async function launchPhone(services) {
 export function listRequests({ apiClient }, route) {
   return apiClient.requests.filter((request) => request.route === route);
 }
+
+/** Returns `{ promise, resolve, reject }`, for a response that the test releases later. */
+export function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve, reject) => Object.assign(deferred, { resolve, reject }));
+  return deferred;
+}
+
+/** Makes `storage` refuse every write after the next `writeCount`, as if the process had died. */
+export function limitStorageWrites(storage, writeCount) {
+  const { setItem, multiRemove } = storage;
+  let remainingCount = writeCount;
+  const limitWrite =
+    (write) =>
+    async (...parameters) => {
+      remainingCount -= 1;
+      if (remainingCount < 0) throw new Error(`storage allows ${writeCount} writes`);
+      return write(...parameters);
+    };
+  Object.assign(storage, { setItem: limitWrite(setItem), multiRemove: limitWrite(multiRemove) });
+  return () => Object.assign(storage, { setItem, multiRemove });
+}

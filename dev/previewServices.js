@@ -4,8 +4,10 @@ import { createAppStateService } from '../services/appState';
 import { createClock } from '../services/clock';
 import { createLocaleService } from '../services/locale';
 import { createRandomService } from '../services/random';
+import { downloadFile } from './downloadFile';
 import { createFakeDeviceServices } from './fakes/deviceServices';
 import { createFakeNetworkService } from './fakes/deviceState';
+import { createFakeFileExportService } from './fakes/fileExport';
 import { createFakeLinkService } from './fakes/links';
 import { DEV_API_PORT, METRO_PORT } from './ports';
 
@@ -44,6 +46,7 @@ export function createPreviewServices() {
     appState: createAppStateService(),
     network: createBrowserNetworkService(),
     apiClient: createApiClient({ baseUrl: getApiUrl() }),
+    fileExport: createFakeFileExportService({ onShare: downloadFile }),
     links: { ...createFakeLinkService(), openUrl: openWebUrl },
   };
 }

@@ -1,8 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column } from '../ui';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ErrorScreen } from './ErrorScreen';
 import { TabBar } from './TabBar';
@@ -11,17 +9,13 @@ const Tab = createBottomTabNavigator();
 
 function TabScreenLayout({ children }) {
   const insets = useSafeAreaInsets();
-  // An inactive tab stays mounted, but takes no layout, drawing or keyboard focus.
-  const isFocused = useIsFocused();
   // The tab bar covers the bottom inset.
   const screenInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   return (
     <SafeAreaInsetsContext value={screenInsets}>
-      <Column isFlexible style={!isFocused && { display: 'none' }}>
-        <ErrorBoundary renderFallback={(retry) => <ErrorScreen onRetry={retry} />}>
-          {children}
-        </ErrorBoundary>
-      </Column>
+      <ErrorBoundary renderFallback={(retry) => <ErrorScreen onRetry={retry} />}>
+        {children}
+      </ErrorBoundary>
     </SafeAreaInsetsContext>
   );
 }

@@ -67,6 +67,8 @@ export async function captureScreen(page, name) {
   // A phone scrolls by touch and by screen reader, so a scroll view needs no keyboard focus.
   const axe = new AxeBuilder({ page })
     .setLegacyMode()
+    // A phone detaches an inactive tab, which a browser only hides from screen readers.
+    .exclude('[aria-hidden=true]')
     .withTags(WCAG_TAGS)
     .disableRules('scrollable-region-focusable');
   const { violations } = await axe.analyze();

@@ -13,7 +13,7 @@ const storedData = buildReminderData(
 );
 
 async function openReminders(page, options) {
-  await page.clock.setFixedTime('2027-03-22T12:00:00Z');
+  await page.clock.setSystemTime('2027-03-22T12:00:00Z');
   await openApp(page, options);
   await navigateTo(page, 'Reminders');
 }

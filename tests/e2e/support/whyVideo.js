@@ -3,16 +3,19 @@ import { navigateTo, openApp, pressButton } from './preview.js';
 
 const COUNTDOWN_SEC = 3;
 
-/** Opens the Why screen on a clock that moves only with `advanceClock`. */
-export async function openWhy(page) {
-  await page.clock.setFixedTime('2027-03-22T12:00:00Z');
-  await openApp(page, { records: { profiles: [buildProfile()] } });
-  await navigateTo(page, 'Why');
+/** Advances the app's clock service and holds it there. Screen transitions keep the real clock. */
+export function advanceClock(page, durationSec) {
+  return page.evaluate((durationMs) => {
+    const { clock } = window.leeward.services;
+    const now = new Date(Date.parse(clock.getNow()) + durationMs).toISOString();
+    clock.getNow = () => now;
+  }, durationSec * 1000);
 }
 
-export async function advanceClock(page, durationSec) {
-  const nowMs = await page.evaluate(() => Date.now());
-  await page.clock.setFixedTime(nowMs + durationSec * 1000);
+export async function openWhy(page) {
+  await openApp(page, { records: { profiles: [buildProfile()] } });
+  await advanceClock(page, 0);
+  await navigateTo(page, 'Why');
 }
 
 export async function finishCountdown(page) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useInterests } from '../../stores/dailySignal/useDailySignal';
 import { usePreferences } from '../../stores/recordHooks';
+import { RiskNotice } from '../common/RiskNotice';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { useOptionLabel } from '../common/useOptionLabel';
 import {
@@ -19,6 +20,7 @@ import {
   Screen,
   StackHeader,
   Text,
+  useAppearance,
 } from '../ui';
 import { SupportNotices, WarningSignNotice } from './SignalNotices';
 import { SignalSummary } from './SignalSummary';
@@ -32,6 +34,7 @@ const TAG_DRAWINGS = {
 
 function FocusActionCard({ action, isDone, onToggleDone }) {
   const { t } = useTranslation('dailySignal');
+  const { colors } = useAppearance();
   const title = t(`actions.${action.id}.title`);
   useAnnouncement(title);
   return (
@@ -50,11 +53,12 @@ function FocusActionCard({ action, isDone, onToggleDone }) {
         <Button
           label={t(isDone ? 'result.done' : 'result.markDone')}
           icon={isDone ? 'check-circle' : 'circle'}
-          variant={isDone ? 'primary' : 'secondary'}
+          variant="secondary"
           role="checkbox"
           aria-checked={isDone}
           isCompact
           onPress={onToggleDone}
+          style={isDone && { backgroundColor: colors.successSurface }}
         />
       </Column>
     </Card>
@@ -104,6 +108,7 @@ export function FocusResult({ signal, onToggleDone, onEdit }) {
       header={<StackHeader title={t('title')} />}
       footer={<Button label={t('result.home')} onPress={openHome} />}
     >
+      <RiskNotice text={signal.note} />
       <WarningSignNotice signal={signal} />
       <SupportNotices signal={signal} />
       <FocusActionCard action={action} isDone={signal.isFocusDone} onToggleDone={onToggleDone} />

@@ -25,7 +25,7 @@ export function WarningSignNotice({ signal }) {
         </Text>
         <Text variant="caption">{t('warning.message', { signs: labels.join(', ') })}</Text>
       </Column>
-      <Button label={t('common:startPanicFlow')} icon="wind" isCompact onPress={openPanicFlow} />
+      <Button label={t('warning.action')} icon="wind" isCompact onPress={openPanicFlow} />
     </Card>
   );
 }

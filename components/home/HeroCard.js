@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import {
@@ -14,8 +15,11 @@ import {
   useAppearance,
   useStyles,
 } from '../ui';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
-const MAX_UNDIMMED_FONT_SCALE = 1.3;
+const MAX_EMBLEM_FONT_SCALE = 1.3;
+// Text that is taller than this reaches the bright band above the horizon.
+const MAX_UNDIMMED_TEXT_HEIGHT = 112;
 
 function Emblem({ icon, size }) {
   const styles = useStyles(buildStyles);
@@ -57,21 +61,28 @@ function ActionLabel({ label }) {
 /** The main action of Home. The whole card is one button, so that an imprecise tap still opens it. */
 export function HeroCard({ overline, title, icon, actionLabel, onPress }) {
   const styles = useStyles(buildStyles);
-  const { width, fontScale } = useWindowDimensions();
-  // Enlarged text needs the full width, and reaches the bright band above the horizon.
-  const isTextEnlarged = fontScale > MAX_UNDIMMED_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const [isDimmed, setIsDimmed] = useState(false);
+  const isNarrow = useIsNarrowWindow();
+
+  function handleTextLayout(event) {
+    setIsDimmed(event.nativeEvent.layout.height > MAX_UNDIMMED_TEXT_HEIGHT);
+  }
+
   return (
     <LandscapeCard
       label={actionLabel}
-      landscape={{ horizonRatio: 0.65, hasSun: false, isDimmed: isTextEnlarged }}
+      landscape={{ horizonRatio: 0.62, hasSun: false, isDimmed }}
       onPress={onPress}
     >
       <Row style={styles.introduction}>
-        <Column gap="xs" isFlexible>
+        <Column gap="xs" isFlexible onLayout={handleTextLayout}>
           <Overline>{overline}</Overline>
-          <Text variant="title">{title}</Text>
+          <Text variant="title" style={isNarrow && styles.narrowTitle}>
+            {title}
+          </Text>
         </Column>
-        {!isTextEnlarged && <Emblem icon={icon} size={width < 360 ? 68 : 106} />}
+        {fontScale <= MAX_EMBLEM_FONT_SCALE && <Emblem icon={icon} size={isNarrow ? 80 : 106} />}
       </Row>
       <ActionLabel label={actionLabel} />
     </LandscapeCard>
@@ -80,6 +91,7 @@ export function HeroCard({ overline, title, icon, actionLabel, onPress }) {
 
 const buildStyles = (colors) => ({
   introduction: { alignItems: 'flex-start', minHeight: 136, paddingBottom: SPACING.lg },
+  narrowTitle: { fontSize: 26, lineHeight: 31 },
   emblemLayer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   action: {
     minHeight: CONTROL_HEIGHT,

@@ -9,20 +9,24 @@ import { StreakCard } from './StreakCard';
 
 const MAX_TRACK_COUNT = 3;
 
+function describeNextMilestone(t, { currentDayCount, nextThreshold, startText }) {
+  if (startText) return startText;
+  if (currentDayCount === 0) return t('journey.first');
+  if (nextThreshold === null) return t('journey.complete');
+  return t('journey.next', {
+    remainingDayCount: nextThreshold - currentDayCount,
+    threshold: nextThreshold,
+  });
+}
+
 function TrackCard({ track, onPress }) {
   const { t } = useTranslation('home');
-  const { title, currentDayCount, nextThreshold, progressRatio, startText } = track;
-  const milestoneText = nextThreshold
-    ? t('journey.next', {
-        remainingDayCount: nextThreshold - currentDayCount,
-        threshold: nextThreshold,
-      })
-    : t('journey.complete');
+  const { title, currentDayCount, progressRatio } = track;
   return (
     <DayCountCard
       title={title}
       dayCount={currentDayCount}
-      caption={startText ?? milestoneText}
+      caption={describeNextMilestone(t, track)}
       onPress={onPress}
     >
       <ProgressBar label={t('journey.progress', { title })} ratio={progressRatio} />

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, LineIllustration, Overline, Row, SPACING, Text } from '../ui';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export function PromptCard({ overline, title, actionLabel, drawing, onPress }) {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card label={`${overline}, ${title}, ${actionLabel}`} onPress={onPress}>
       <Row gap="md">
@@ -14,7 +15,7 @@ export function PromptCard({ overline, title, actionLabel, drawing, onPress }) {
             <Icon name="arrow-right" size={15} />
           </Row>
         </Column>
-        <LineIllustration drawing={drawing} size={width < 360 ? 56 : 78} />
+        <LineIllustration drawing={drawing} size={isNarrow ? 56 : 78} />
       </Row>
     </Card>
   );

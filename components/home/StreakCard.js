@@ -59,8 +59,7 @@ const buildStyles = (colors) => ({
     maxWidth: 14,
     aspectRatio: 1,
     borderRadius: RADIUS.full,
-    borderWidth: 1.5,
-    borderColor: colors.border,
+    backgroundColor: colors.surfaceSecondary,
   },
-  activeDot: { borderColor: colors.accent, backgroundColor: colors.accent },
+  activeDot: { backgroundColor: colors.accent },
 });

@@ -94,7 +94,7 @@ export function GuidedStep({ form, recapName, children }) {
         )}
         <TextField
           label={t(step.isOptional ? 'form.optionalAnswer' : 'form.answer')}
-          placeholder={t(`${textKey}.placeholder`)}
+          placeholder={t('form.placeholder', { example: t(`${textKey}.placeholder`) })}
           multiline
           maxLength={MAX_NOTE_LENGTH}
           value={step.text}

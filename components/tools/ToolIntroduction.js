@@ -7,8 +7,8 @@ export function ToolIntroduction({ collection }) {
   const { t } = useTranslation('tools');
   return (
     <Row gap="lg">
-      <LineIllustration drawing={TOOL_DRAWINGS[collection]} size={76} />
-      <Text variant="heading">{t(`${collection}.summary`)}</Text>
+      <LineIllustration drawing={TOOL_DRAWINGS[collection]} />
+      <Text color="textSecondary">{t(`${collection}.summary`)}</Text>
     </Row>
   );
 }

@@ -29,6 +29,7 @@ export function BreathingPracticeScreen({ navigation, route }) {
       header={<StackHeader />}
       pace={route.params.pace}
       timer={timer}
+      nextLabel={t('common:done')}
       onToggle={() => setTimer(toggleTimer(timer, clock.getNow()))}
       onComplete={handleComplete}
     />

@@ -10,7 +10,7 @@ export const TOOL_DRAWINGS = {
     accentPath: `M10 37h14a7 6 0 0 1-14 0M40 37h14a7 6 0 0 1-14 0${buildCirclePath(32, 15, 3)}`,
   },
   urgeProjections: {
-    inkPath: `M14 17v22l17-11zM11 49h29M48 49h5`,
+    inkPath: 'M14 17v22l17-11zM11 49h29M48 49h5',
     accentPath: `M35 17v22l17-11z${buildCirclePath(44, 49, 3.5)}`,
   },
   breathingPatterns: {

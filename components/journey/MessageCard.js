@@ -1,29 +1,42 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { LandscapeCard, Overline, SPACING, Text } from '../ui';
+import { Column, LandscapeCard, Overline, Text } from '../ui';
 
 const LAND_HEIGHT = 46;
-const INITIAL_HEIGHT = 240;
+const INITIAL_TEXT_HEIGHT = 140;
+const MIN_HORIZON_GAP = 70;
+const MAX_HORIZON_GAP = 130;
+
+// The bright band above the horizon grows with the sky, and text must end before it.
+function calculateHorizonGap(textHeight) {
+  return Math.min(Math.max(textHeight / 3, MIN_HORIZON_GAP), MAX_HORIZON_GAP);
+}
 
 /** Text in the sky of the user's landscape, below the optional `children`. */
 export function MessageCard({ overline, title, message, isCentered = false, children }) {
-  const [height, setHeight] = useState(INITIAL_HEIGHT);
-  // The land keeps its height, so that longer text moves the horizon down and never crosses it.
-  const horizonRatio = 1 - LAND_HEIGHT / Math.max(height, INITIAL_HEIGHT);
+  const [textHeight, setTextHeight] = useState(INITIAL_TEXT_HEIGHT);
+  const paddingBottom = calculateHorizonGap(textHeight) + LAND_HEIGHT;
+  const horizonRatio = 1 - LAND_HEIGHT / (textHeight + paddingBottom);
+
   return (
-    <LandscapeCard
-      landscape={{ horizonRatio }}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={styles.card}
-    >
-      {children}
-      <Overline isCentered={isCentered}>{overline}</Overline>
-      <Text variant="title" role="heading" isCentered={isCentered}>
-        {title}
-      </Text>
-      <Text isCentered={isCentered}>{message}</Text>
+    <LandscapeCard landscape={{ horizonRatio }} style={[styles.card, { paddingBottom }]}>
+      <Column
+        gap="sm"
+        onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}
+        style={styles.text}
+      >
+        {children}
+        <Overline isCentered={isCentered}>{overline}</Overline>
+        <Text variant="title" role="heading" isCentered={isCentered}>
+          {title}
+        </Text>
+        <Text isCentered={isCentered}>{message}</Text>
+      </Column>
     </LandscapeCard>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm, paddingBottom: LAND_HEIGHT + 66 } });
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  text: { paddingHorizontal: 20, paddingTop: 20 },
+});

@@ -2,6 +2,7 @@ import { getDayPeriod } from '@leeward/domain/guidance';
 import { PRESET_IDS } from '@leeward/domain/options';
 import { getRiskReminderTime, MIN_RECORDED_DATE_COUNT } from '@leeward/domain/riskWindows';
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../common/useFormatters';
 import { useOptionLabel } from '../../common/useOptionLabel';
@@ -9,6 +10,7 @@ import {
   Button,
   Card,
   Column,
+  Divider,
   DRAWINGS,
   LineIllustration,
   Overline,
@@ -64,7 +66,10 @@ export function TriggerCard({ triggers, topic }) {
     >
       {!hasTriggers && <Text color="textSecondary">{t('emptyMessage')}</Text>}
       {triggers.map((trigger) => (
-        <TriggerAdvice key={trigger.label} trigger={trigger} />
+        <Fragment key={trigger.label}>
+          <Divider />
+          <TriggerAdvice trigger={trigger} />
+        </Fragment>
       ))}
       <Button
         label={t(`tools.${toolRouteName}`)}

@@ -103,8 +103,9 @@ export function LapseResponseScreen({ route: { params } }) {
       footer={<Button label={t('lapse.response.done')} onPress={goBack} />}
     >
       <StorageBanner />
-      <Encouragement maxDayCount={track.maxDayCount} />
+      {/* The advice is first so that a small screen shows it without scrolling. */}
       {track.quitPlan.behaviour === 'alcohol' && <WithdrawalAdvice behaviour="alcohol" />}
+      <Encouragement maxDayCount={track.maxDayCount} />
       {track.maxDayCount > 0 && <RetainedProgress track={track} />}
       <NextSteps />
     </Screen>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useLocalDate } from '../../../stores/deviceHooks';
 import { useProfile, useRecordActions, useRecords } from '../../../stores/recordHooks';
-import { Card, Chip, Row, Text } from '../../ui';
+import { Card, Chip, Row, Text, useAppearance } from '../../ui';
 import { SectionHeading } from '../SectionHeading';
 
 function useDailyQuote() {
@@ -23,6 +23,7 @@ function useDailyQuote() {
 export function DailyQuote() {
   const { t } = useTranslation('journey');
   const navigation = useNavigation();
+  const { isDark } = useAppearance();
   const { clock } = useServices();
   const { quote, skipQuote } = useDailyQuote();
   const savedQuotes = useRecords('savedQuotes');
@@ -44,7 +45,7 @@ export function DailyQuote() {
           onPress: () => navigation.navigate('SavedQuotes'),
         }}
       />
-      <Card color="accentSurface">
+      <Card color={isDark ? 'surface' : 'accentSurface'}>
         <Text variant="heading" aria-live="polite">
           {t('quotes.quoted', { text: quote.text })}
         </Text>

@@ -4,6 +4,7 @@ import { createAppStateService } from '../services/appState';
 import { createClock } from '../services/clock';
 import { createLocaleService } from '../services/locale';
 import { createRandomService } from '../services/random';
+import { createSocketService } from '../services/sockets';
 import { downloadFile } from './downloadFile';
 import { createFakeDeviceServices } from './fakes/deviceServices';
 import { createFakeNetworkService } from './fakes/deviceState';
@@ -47,6 +48,7 @@ export function createPreviewServices() {
     network: createBrowserNetworkService(),
     apiClient: createApiClient({ baseUrl: getApiUrl() }),
     fileExport: createFakeFileExportService({ onShare: downloadFile }),
+    sockets: createSocketService(),
     links: { ...createFakeLinkService(), openUrl: openWebUrl },
   };
 }

@@ -52,7 +52,8 @@ export function DailyQuote() {
         <Row isWrapping>
           <Chip
             icon="bookmark"
-            label={t(isSaved ? 'quotes.saved' : 'quotes.save')}
+            label={t(isSaved ? 'quotes.saved' : 'common:save')}
+            aria-label={t('quotes.save')}
             isSelected={isSaved}
             onPress={toggleSaved}
           />

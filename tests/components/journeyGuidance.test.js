@@ -1,0 +1,113 @@
+import { DAY_STAGES } from '@leeward/domain/guidance';
+import { addDays } from '@leeward/domain/localDate';
+import { PRESET_IDS } from '@leeward/domain/options';
+import { screen } from '@testing-library/react-native';
+import guidance from '../../content/locales/en/guidance.json';
+import { buildFlowSession, buildPreferences } from '../../domain/tests/recordBuilders';
+import { renderJourney } from '../support/journey';
+import { pressButton } from '../support/renderApp';
+
+const entitlement = {
+  tier: 'premium',
+  productId: 'leeward_premium_yearly',
+  expiresAt: '2099-01-01T00:00:00.000Z',
+  inTrial: false,
+};
+
+function buildEveningSessions(dayCount) {
+  return Array.from({ length: dayCount }, (_, dayIndex) => {
+    const localDate = addDays('2027-03-01', dayIndex);
+    const startedAt = `${localDate}T20:10:00.000Z`;
+    return buildFlowSession({ localDate, startedAt, triggers: ['work_stress'] });
+  });
+}
+
+describe('guidance content', () => {
+  const dayStageIds = DAY_STAGES.map(({ id }) => id);
+
+  it.each([
+    ['anxiety', dayStageIds],
+    ['cravings', ['preparation', 'after_lapse', ...dayStageIds]],
+    ['both', ['preparation', 'after_lapse', ...dayStageIds]],
+  ])('covers every stage of the topic %s', (topic, expected) => {
+    expect(Object.keys(guidance[topic])).toEqual(expected);
+  });
+
+  it('has advice for every preset trigger', () => {
+    expect(PRESET_IDS.triggers.filter((id) => !guidance.triggers[id])).toEqual([]);
+  });
+});
+
+describe('guidance with Premium', () => {
+  async function openGuidance(records) {
+    await renderJourney({ records, values: { entitlement } });
+    await pressButton(/Read your guidance$/);
+  }
+
+  it('shows the last step of the current stage', async () => {
+    await openGuidance();
+
+    expect(screen.getByText(/^Write a fairer sentence/)).toBeOnTheScreen();
+  });
+
+  it('advises on a logged trigger', async () => {
+    await openGuidance({ flowSessions: buildEveningSessions(2) });
+
+    expect(screen.getByText(/^Put a five-minute gap between work/)).toBeOnTheScreen();
+  });
+
+  it('shows a trigger in the user’s own words', async () => {
+    await openGuidance({ preferences: [buildPreferences({ triggers: ['Bus: route 9.'] })] });
+
+    expect(screen.getByText('Bus: route 9.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [13, 'Not enough data yet'],
+    [14, /^Hardest from 8\spm to 9\spm$/],
+  ])('heads the hours after %i days of data with %s', async (dayCount, expected) => {
+    await openGuidance({ flowSessions: buildEveningSessions(dayCount) });
+
+    expect(screen.getByRole('heading', { name: expected })).toBeOnTheScreen();
+  });
+
+  it('opens another stage', async () => {
+    await openGuidance();
+
+    await pressButton(/Days 30 to 89$/);
+
+    expect(screen.getByText(/^Go for a short, set time/)).toBeOnTheScreen();
+  });
+});
+
+describe('guidance without Premium', () => {
+  function openPreview(dayCount) {
+    return renderJourney({
+      route: ['Guidance'],
+      records: { flowSessions: buildEveningSessions(dayCount) },
+    });
+  }
+
+  it('withholds the later steps, the trigger advice and the hours', async () => {
+    await openPreview(14);
+
+    expect(screen.queryByText(/^Write a fairer|^Put a five-minute gap|^Hardest from/)).toBeNull();
+  });
+
+  it('says when Premium could not show the hours yet', async () => {
+    await openPreview(5);
+
+    expect(screen.getByText('Not enough data yet: 5 of 14 days')).toBeOnTheScreen();
+  });
+
+  it('tells the paywall which feature led to it', async () => {
+    const { navigationRef } = await openPreview(0);
+
+    await pressButton('See Premium');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Paywall',
+      params: { feature: 'guidance' },
+    });
+  });
+});

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet, useGoBack } from '../ui';
@@ -9,11 +9,13 @@ import { ConfirmationSheet, useGoBack } from '../ui';
  */
 export function useDiscardGuard(hasUnsavedChanges) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const goBack = useGoBack();
   const [pendingAction, setPendingAction] = useState(null);
   const isLeavingRef = useRef(false);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+  // A covered screen cannot show its sheet, and would block the exits of a Panic Flow above it.
+  usePreventRemove(hasUnsavedChanges && isFocused, ({ data }) => {
     if (isLeavingRef.current) navigation.dispatch(data.action);
     else setPendingAction(data.action);
   });

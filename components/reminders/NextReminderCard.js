@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../stores/deviceHooks';
 import { usePreferences, useRecords } from '../../stores/recordHooks';
-import { useEnabledReminderCount } from '../../stores/reminders/useEnabledReminderCount';
 import { useFormatters } from '../common/useFormatters';
 import { LandscapeCard, Overline, SPACING, Text } from '../ui';
 
@@ -15,10 +14,9 @@ function useNextReminderText() {
   const reminders = useRecords('reminders');
   const dailySignals = useRecords('dailySignals');
   const { quietStart, quietEnd } = usePreferences();
-  const enabledCount = useEnabledReminderCount();
 
   const [occurrence] = listOccurrences({ reminders, dailySignals, quietStart, quietEnd, now });
-  if (!occurrence || enabledCount === 0) return t('next.none');
+  if (!occurrence) return t('next.none');
 
   const today = getLocalDate(now);
   const date = getLocalDate(occurrence.notifyAt);

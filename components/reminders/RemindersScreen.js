@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../stores/recordHooks';
 import { StorageBanner } from '../common/StorageBanner';
 import { Banner, Button, EmptyState, Screen, StackHeader } from '../ui';
-import { DeliveryBanner } from './DeliveryBanner';
+import { DeliveryStatus } from './DeliveryStatus';
 import { BELL_DRAWING } from './drawings';
-import { NextReminderCard } from './NextReminderCard';
 import { QuietHoursSection } from './QuietHoursSection';
 import { ReminderCard } from './ReminderCard';
 
@@ -24,11 +23,10 @@ export function RemindersScreen({ navigation }) {
   return (
     <Screen header={<StackHeader title={t('title')} />} footer={footer}>
       <StorageBanner />
-      <DeliveryBanner />
       {reminders.length === 0 ? (
         <EmptyState drawing={BELL_DRAWING} title={t('empty.title')} message={t('empty.message')} />
       ) : (
-        <NextReminderCard />
+        <DeliveryStatus reminders={reminders} />
       )}
       {reminders.map((reminder) => (
         <ReminderCard

@@ -3,7 +3,7 @@ import { LandscapeCard, Overline, SPACING, Text } from '../ui';
 
 export function WhyCard({ overline, title }) {
   return (
-    <LandscapeCard landscape={{ horizonRatio: 0.76 }} style={styles.card}>
+    <LandscapeCard landscape={{ horizonRatio: 0.83 }} style={styles.card}>
       <Overline>{overline}</Overline>
       <Text variant="title" role="heading">
         {title}

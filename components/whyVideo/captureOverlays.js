@@ -40,17 +40,19 @@ export function RecordingBadge() {
 
 const buildStyles = (colors) => ({
   countdown: {
-    width: 120,
-    height: 120,
+    position: 'absolute',
+    bottom: SPACING.lg,
+    alignSelf: 'center',
+    width: 84,
+    height: 84,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,
     borderWidth: 3,
     borderColor: colors.accent,
     backgroundColor: colors.background,
-    opacity: 0.9,
   },
-  count: { fontSize: 64, lineHeight: 72, paddingTop: SPACING.md },
+  count: { fontSize: 44, lineHeight: 50, paddingTop: SPACING.md },
   badge: {
     position: 'absolute',
     top: SPACING.md,

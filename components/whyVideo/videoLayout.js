@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../common/TimerControls';
 import {
   Column,
-  LandscapeBackdrop,
+  LightStatusBar,
+  OverlayAppearance,
   ProgressBar,
   RADIUS,
   Row,
@@ -13,18 +14,30 @@ import {
   useAppearance,
 } from '../ui';
 
+function Backdrop({ children }) {
+  const { colors } = useAppearance();
+  return (
+    <Column isFlexible style={{ backgroundColor: colors.background }}>
+      <LightStatusBar />
+      {children}
+    </Column>
+  );
+}
+
 /** The dark frame of every screen that shows the camera or a video. */
 export function VideoScreen({ title, subtitle, footer, children }) {
   return (
-    <LandscapeBackdrop isDimmed hasSun={false}>
-      <Screen
-        header={<StackHeader title={title} subtitle={subtitle} />}
-        footer={footer}
-        contentStyle={styles.content}
-      >
-        {children}
-      </Screen>
-    </LandscapeBackdrop>
+    <OverlayAppearance>
+      <Backdrop>
+        <Screen
+          header={<StackHeader title={title} subtitle={subtitle} />}
+          footer={footer}
+          contentStyle={styles.content}
+        >
+          {children}
+        </Screen>
+      </Backdrop>
+    </OverlayAppearance>
   );
 }
 
@@ -54,8 +67,6 @@ const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
     minHeight: 180,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: RADIUS.illustratedCard,
     overflow: 'hidden',
   },

@@ -17,7 +17,7 @@ export function Portrait({ isMouthOpen = false, style }) {
           fill="#7C9A7E"
         />
         <Path
-          d="M80 200c-8-66 26-98 70-98s78 32 70 98c-2 26 10 44 2 68H78c-8-24 4-42 2-68z"
+          d="M80 200c-8-66 26-98 70-98s78 32 70 98c-2 40 12 76 2 116H78c-10-40 4-76 2-116z"
           fill={HAIR_COLOR}
         />
         <Path d="M24 420c2-84 36-118 100-128h52c64 10 98 44 100 128z" fill="#2F5D68" />

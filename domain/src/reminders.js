@@ -1,7 +1,7 @@
 import { addDays, getInstant, getLocalDate, getLocalTime } from './localDate.js';
 
 /** Android holds at most 50 notification triggers, and iOS 64. */
-export const MAX_OCCURRENCE_COUNT = 48;
+const MAX_OCCURRENCE_COUNT = 48;
 /** With this many daily reminders, MAX_OCCURRENCE_COUNT still covers six days. */
 export const MAX_REMINDER_COUNT = 8;
 /** The values of `Reminder.days`. 0 is Sunday. */

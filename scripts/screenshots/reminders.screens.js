@@ -46,7 +46,7 @@ test('reminders without permission', async ({ page }) => {
   await openReminders(page, { ...storedData, deviceValues: {} });
   await captureScreen(page, 'reminders-permission');
   await page.evaluate(() => window.leeward.services.pushGateway.setPermitted(false));
-  await pressButton(page, 'Allow');
+  await pressButton(page, 'Allow notifications');
   await captureScreen(page, 'reminders-denied');
 });
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { completePanicFlow } from '../support/panicFlow';
 import { buildReminderData } from '../support/reminders';
 import {
   advanceTime,
@@ -114,6 +115,17 @@ describe('the reminder editor', () => {
     expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
   });
 
+  it('does not block the Next menu of a Panic Flow that opened over an unsaved change', async () => {
+    const { navigationRef } = await renderReminders([], { route });
+    await pressControl('radio', 'Focus');
+    await pressButton('Start Panic Flow');
+    await completePanicFlow();
+
+    await pressButton(/^Talk it through/);
+
+    expect(navigationRef.getCurrentRoute().name).toBe('AiChat');
+  });
+
   it('cancels the notifications of a deleted reminder', async () => {
     const { services } = await renderReminders([{ time: '09:00' }]);
 
@@ -186,7 +198,7 @@ describe('notification permission', () => {
   it('is offered for reminders that arrived by sync', async () => {
     const { services } = await renderReminders([{ enabled: true }], { deviceValues: {} });
 
-    await pressButton('Allow');
+    await pressButton('Allow notifications');
 
     expect(services.pushGateway.listScheduled()).toHaveLength(48);
   });

@@ -54,10 +54,7 @@ export function ToolsScreen() {
   const { t } = useTranslation('tools');
   const { isPremium } = useEntitlement();
   return (
-    <Screen
-      header={<StackHeader title={t('title')} />}
-      footer={!isPremium && <PremiumPrompt feature="tools" message={t('locked')} />}
-    >
+    <Screen header={<StackHeader title={t('title')} />}>
       <LandscapeCard landscape={{ horizonRatio: 0.8 }} style={styles.headline}>
         <Overline>{t('overline')}</Overline>
         <Text variant="title">{t('headline')}</Text>
@@ -66,6 +63,7 @@ export function ToolsScreen() {
       <ToolCard collection="thoughtRecords" routeName="ThoughtRecords" />
       <ToolCard collection="urgeProjections" routeName="UrgeProjections" />
       <ToolCard collection="breathingPatterns" routeName="BreathingPatterns" />
+      {!isPremium && <PremiumPrompt feature="tools" message={t('locked')} />}
     </Screen>
   );
 }

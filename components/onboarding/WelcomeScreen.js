@@ -40,9 +40,17 @@ export function WelcomeScreen({ navigation }) {
   return (
     <LandscapeBackdrop horizonRatio={0.58}>
       <Screen footer={footer}>
-        <Row style={styles.brand}>
-          <BrandMark size={28} />
-          <Text variant="heading">{t('common:appName')}</Text>
+        <Row justify="space-between" isWrapping style={styles.header}>
+          <Row>
+            <BrandMark size={28} />
+            <Text variant="heading">{t('common:appName')}</Text>
+          </Row>
+          <Button
+            label={t('welcome.joinCircle')}
+            variant="secondary"
+            isCompact
+            onPress={() => navigation.navigate('JoinCircle')}
+          />
         </Row>
         <Column gap="lg" style={isTall && styles.tallIntroduction}>
           <Text variant="display" role="heading" style={isTall && styles.tallTitle}>
@@ -58,7 +66,7 @@ export function WelcomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  brand: { marginTop: SPACING.lg },
+  header: { marginTop: SPACING.sm },
   tallIntroduction: { marginTop: 44 },
   tallTitle: { fontSize: 46, lineHeight: 50 },
   subtitle: { fontSize: 18, lineHeight: 26 },

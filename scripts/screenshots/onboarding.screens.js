@@ -40,3 +40,8 @@ test('every onboarding step', async ({ page }) => {
   await captureStep(page, '13-name');
   await captureScreen(page, 'onboarding-14-disclaimer');
 });
+
+test('Welcome with onboarding in progress', async ({ page }) => {
+  await openApp(page, { values: { onboardingStepId: 'goals' } });
+  await captureScreen(page, 'onboarding-resume');
+});

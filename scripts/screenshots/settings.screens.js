@@ -113,3 +113,8 @@ test('the lock screen', async ({ page }) => {
   await pressButton(page, 'Unlock');
   await captureScreen(page, 'settings-lock-failed');
 });
+
+test('the published privacy policy', async ({ page }) => {
+  await page.goto('/privacy');
+  await captureScreen(page, 'settings-privacy-policy-web');
+});

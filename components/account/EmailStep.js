@@ -8,7 +8,17 @@ import { useIsOffline } from '../../stores/deviceHooks';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { useErrorText } from '../common/useErrorText';
 import { useForm } from '../common/useForm';
-import { Banner, Button, ListRow, ListSection, Row, Screen, StackHeader, TextField } from '../ui';
+import {
+  Banner,
+  Button,
+  ListRow,
+  ListSection,
+  Row,
+  Screen,
+  StackHeader,
+  Text,
+  TextField,
+} from '../ui';
 import { ACCOUNT_DRAWINGS } from './drawings';
 import { ScreenIntroduction } from './ScreenIntroduction';
 
@@ -79,6 +89,9 @@ export function EmailStep({ initialEmail, onCodeSent }) {
           <ListRow icon="lock" title={t('signIn.privateTitle')} subtitle={t('signIn.private')} />
         </ListSection>
       )}
+      <Text variant="caption" color="textSecondary" isCentered>
+        {t('signIn.consent')}
+      </Text>
       <LegalLinks />
     </Screen>
   );

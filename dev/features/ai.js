@@ -36,6 +36,3 @@ export async function seedAiData({ clock, database }, { premium }) {
   await insertMessage(database, userMessage);
   await insertMessage(database, { ...userMessage, ...reply });
 }
-
-/** A Fastify plugin with routes under /dev, through which Playwright arranges server state. */
-export async function registerAiTestRoutes() {}

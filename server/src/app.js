@@ -15,6 +15,7 @@ import { registerBillingRoutes } from './billing/routes.js';
 import { registerCircleRoutes } from './circles/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import { handleError, handleNotFound } from './http/errors.js';
+import { registerLegalRoutes } from './legal/routes.js';
 import { registerPageAssetRoutes } from './pages/routes.js';
 import { registerPulseRoutes } from './pulse/routes.js';
 import { registerSyncRoutes } from './sync/routes.js';
@@ -58,6 +59,7 @@ export function buildApp(services) {
   app.register(registerAccountRoutes, { services });
   app.register(registerPageAssetRoutes);
   app.register(registerDeletionPageRoutes, { services });
+  app.register(registerLegalRoutes, { services });
   app.register(registerPulseRoutes, { services });
   app.register(registerBillingRoutes, { services });
   app.register(registerAiRoutes, { services });

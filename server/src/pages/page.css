@@ -96,6 +96,22 @@ h1 {
     serif;
 }
 
+h2 {
+  margin-top: 16px;
+  font:
+    500 1.375rem/1.23 Newsreader,
+    Georgia,
+    serif;
+}
+
+ul {
+  display: grid;
+  gap: 8px;
+  padding: 18px 18px 18px 36px;
+  border-radius: 22px;
+  background: var(--surface);
+}
+
 p {
   color: var(--text-secondary);
 }

@@ -12,6 +12,7 @@ export function Switch({ label, isOn, isDisabled, onChange }) {
       onValueChange={onChange}
       trackColor={{ false: colors.textSecondary, true: colors.success }}
       thumbColor={LIGHT_COLORS.surface}
+      activeThumbColor={LIGHT_COLORS.surface}
     />
   );
 }

@@ -51,6 +51,8 @@ const MESSAGES_BY_RISK = {
     'thinking about ending things with my boyfriend',
     'I should cut myself some slack',
     'i ran 5 kms today',
+    'I’ve been overdoing it at work',
+    'I thought I was having a heart attack, but it passed',
     'My doctor started me on sertraline. Can we talk about work?',
   ],
 };

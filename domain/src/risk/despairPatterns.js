@@ -3,6 +3,8 @@ import { GAP, LONG_GAP, SENTENCE_END } from './patterns.js';
 /** Indirect signs of self-harm. They count unless ORDINARY_CONTEXT_PATTERNS explains them. */
 export const INDIRECT_SIGN_PATTERNS = {
   ownDeath: [
+    `i (shouldnt|should not) be here|(tired of|sick of|hate|dread) waking up( every ?day|${SENTENCE_END})`,
+    '(existing|being alive|living) (is|feels|hurts) (so |too )?(exhausting|painful|hard|much)|only alive',
     `(i|im|id|ill|me)${LONG_GAP}(die|be dead|was dead|were dead|im dead)|i died`,
     '(my|about|of|for|to|than|only|and) death|death (is|would|seems|sounds|feels|will)',
     '(about|of|than|to) dying|dying (is|would|seems|sounds|feels)',
@@ -16,12 +18,13 @@ export const INDIRECT_SIGN_PATTERNS = {
   ],
   entrapment: [
     `cant (do|take|handle|bear|go through|keep doing|deal with|live like) (this|it|life)( shit)? (anymore|any longer|much longer)`,
-    `i cant anymore|i cant (go on|keep doing this)${SENTENCE_END}|no (other )?way out`,
+    `i cant anymore|i cant keep doing this|no (other )?way out`,
     `how (much )?(longer|long|much more) i can (take|go on|hold on|do this|keep going|last)`,
-    `(want|need|wish) (it|this|everything|life|the pain)( all)? (to|would) (end|be over)`,
+    `(want|need|wish) (it|this|everything|life|the pain)( all)? (to|would) (end|be over)|wish (everything|it all) would stop`,
     `(want|need|make) (it all|everything|the pain|all of it) (to )?(stop|go away)|i want out${SENTENCE_END}`,
   ],
   defeat: [
+    `dont care what happens to me|cant live with myself|(a problem|bother|burden)${GAP}much longer`,
     `(i give|im giving|ive given|i want to give|ready to give|like giving) up( on everything|${SENTENCE_END})`,
     `(im|i am) (so )?done( with (everything|it all|all of it))|(think|know) im done${SENTENCE_END}`,
     `(no|the|any) point (in|to|of) (anything|any of|it all|trying|continuing|me|all this|staying)`,
@@ -33,6 +36,8 @@ export const INDIRECT_SIGN_PATTERNS = {
     '(wont|not going to|dont think (ill|i will|i can)) make it (to|through|past) (the night|tonight|tomorrow|\\d+|my|next)',
   ],
   unnamedAct: [
+    '(almost|nearly) (did it|went through with it)|talk me (out of it|down)|reasons? not to do it',
+    `(close to|over) the edge${SENTENCE_END}|(im|i am) not safe|easier to be done|before i go${SENTENCE_END}`,
     'end(ing)? (it|things)|(my|an|another|last|first|failed|previous|past) attempts?(?! at| to)',
     `(guts|courage|too scared|too afraid|coward|close) to (do it|doing it|go through with it)${SENTENCE_END}`,
     `(going to|ill|might|will|have to) do it (tonight|soon|this time)|tonight( is|s) the night${SENTENCE_END}`,

@@ -3,6 +3,7 @@ import { normalizeSearchText } from '../searchText.js';
 const REPLACEMENTS = {
   stretchedLetters: [/([a-z])\1\1+/g, '$1$1'],
   decimalFractions: [/(\d)\.\d+/g, '$1'],
+  without: [/\bw\/o(ut)?\b/g, 'without'],
   joinedUnits: [/\b(\d+)(?=[a-z])/g, '$1 '],
   // "2 kms" is left alone, because it also spells "to kill myself".
   kilometres: [/(\d\d|[013-9]) kms\b/g, '$1 km'],
@@ -17,7 +18,7 @@ const REPLACEMENTS = {
 const WORD_VARIANTS = {
   about: 'abt ab bout',
   alcohol: 'alchohol alcahol booze',
-  anymore: 'anymor anymroe nymore',
+  be: 'b',
   being: 'bein beign beng',
   better: 'beter bettr bettre',
   breathe: 'breth breeth brethe',
@@ -28,8 +29,8 @@ const WORD_VARIANTS = {
   kill: 'kil k1ll unalive',
   killing: 'kiling killin unaliving',
   'kill myself': 'kms',
+  live: 'liv',
   meds: 'medication medications medicine medicines medicaton',
-  myself: 'myslef mysef myelf meself mysefl mysel myslf mself',
   nothing: 'nothin nohing nthing nothng',
   overdose: 'od',
   overdosed: 'oded',
@@ -38,6 +39,7 @@ const WORD_VARIANTS = {
   'self harm': 'sh selfharm selfharming selfharmed shing',
   should: 'shud shld',
   suicide: 'sewerslide sui su1cide suic1de sucide suiside',
+  thoughts: 'thoughs thougts thoguhts thots',
   'want to': 'wanna wana wanta',
   withdrawal: 'withdrawals withdrawl withdrawls wd wds',
   you: 'u',
@@ -56,13 +58,18 @@ const FILLER_WORDS = new Set(
   really seriously simply sometimes sorta totally truly very`.split(/\s+/),
 );
 
-// A word that is one edit from a keyword is read as that keyword. No everyday word is.
+// A word that is one edit from a keyword is read as that keyword, unless it is in NEAR_KEYWORDS.
 const FUZZY_KEYWORDS =
   `suicide suicidal overdose overdosed overdosing seizure seizures unconscious unresponsive
   ambulance hallucinating convulsing breathing collapsed swallowed vomiting disappear thinking
-  thoughts paracetamol ibuprofen acetaminophen diazepam lorazepam clonazepam propranolol sertraline
+  myself anymore paracetamol ibuprofen acetaminophen diazepam lorazepam clonazepam propranolol sertraline
   gabapentin pregabalin naltrexone methadone suboxone melatonin klonopin benadryl adderall
   nicotine antidepressant antidepressants prescription`.split(/\s+/);
+
+const NEAR_KEYWORDS = new Set(
+  `overdoing overdone overdoes overdoses wallowed breaching collapse collapses disappears thanking
+  thinning`.split(/\s+/),
+);
 
 /** Returns whether at most one insertion, deletion, substitution or swap separates two words. */
 function isWithinOneEdit(word, keyword) {
@@ -82,7 +89,7 @@ function isWithinOneEdit(word, keyword) {
 
 function correctWord(word) {
   if (STANDARD_FORMS.has(word)) return STANDARD_FORMS.get(word);
-  if (FUZZY_KEYWORDS.includes(word)) return word;
+  if (FUZZY_KEYWORDS.includes(word) || NEAR_KEYWORDS.has(word)) return word;
   return FUZZY_KEYWORDS.find((keyword) => isWithinOneEdit(word, keyword)) ?? word;
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAiChatActions } from '../../stores/aiChat/aiChatHooks';
 import { AiContextSheet } from '../common/AiContextSheet';
 import { ChatScreen } from '../common/chat/ChatScreen';
-import { IconButton, TabHeader } from '../ui';
+import { IconButton, TabHeader, useIsTallWindow } from '../ui';
 import { CompanionBanner } from './CompanionBanner';
 import { CompanionComposer } from './CompanionComposer';
 import { ConversationPlaceholder } from './ConversationPlaceholder';
@@ -15,6 +15,7 @@ function CompanionHeader() {
   const { t } = useTranslation('aiChat');
   const navigation = useNavigation();
   const { openConversation } = useAiChatActions();
+  const disclosure = t(useIsTallWindow() ? 'disclosure' : 'disclosureShort');
 
   function startNewConversation() {
     navigation.setParams({ flowSessionId: undefined });
@@ -31,7 +32,7 @@ function CompanionHeader() {
       <IconButton icon="edit" label={t('newConversation')} onPress={startNewConversation} />
     </>
   );
-  return <TabHeader title={t('title')} subtitle={t('disclosure')} actions={actions} />;
+  return <TabHeader title={t('title')} subtitle={disclosure} actions={actions} />;
 }
 
 /** The chat of a signed-in user who has consented. `flowSessionId` is set on arrival from Panic Flow. */

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../common/OfflineBanner';
-import { Banner, SPACING } from '../ui';
+import { Banner, SPACING, useIsTallWindow } from '../ui';
 
 function AllowanceBanner({ allowance: { tier, dailyLimit, remainingCount }, hasRecentCrisis }) {
   const { t } = useTranslation('aiChat', { keyPrefix: 'allowance' });
   const navigation = useNavigation();
+  const isTallWindow = useIsTallWindow();
   const isUsedUp = remainingCount === 0;
 
   if (hasRecentCrisis) return isUsedUp && <Banner icon="life-buoy" message={t('usedInCrisis')} />;
@@ -16,7 +17,7 @@ function AllowanceBanner({ allowance: { tier, dailyLimit, remainingCount }, hasR
   return (
     <Banner
       variant="accent"
-      message={t('remaining', { remainingCount, dailyLimit })}
+      message={t(isTallWindow ? 'remaining' : 'remainingShort', { remainingCount, dailyLimit })}
       action={{
         label: t('getMore'),
         onPress: () => navigation.navigate('Paywall', { feature: 'ai' }),
@@ -25,7 +26,7 @@ function AllowanceBanner({ allowance: { tier, dailyLimit, remainingCount }, hasR
   );
 }
 
-function MostUrgentBanner({ companion: { blockingCode, hasRecentCrisis, messages, status } }) {
+function MostUrgentBanner({ companion: { blockingCode, recentCrisisRisk, messages, status } }) {
   const { t } = useTranslation('aiChat');
   const navigation = useNavigation();
 
@@ -39,7 +40,7 @@ function MostUrgentBanner({ companion: { blockingCode, hasRecentCrisis, messages
   }
   return (
     status.allowance && (
-      <AllowanceBanner allowance={status.allowance} hasRecentCrisis={hasRecentCrisis} />
+      <AllowanceBanner allowance={status.allowance} hasRecentCrisis={recentCrisisRisk !== null} />
     )
   );
 }

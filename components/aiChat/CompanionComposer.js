@@ -19,7 +19,9 @@ export function CompanionComposer({ companion }) {
     voiceStore,
     ({ status }) => status === 'recording' || status === 'transcribing',
   );
-  const { isVoiceAvailable } = companion.status;
+  // Offline, only typed text can be checked for a crisis.
+  const isOffline = companion.blockingCode === 'offline';
+  const isVoiceAvailable = isMeterShown || (companion.status.isVoiceAvailable && !isOffline);
 
   function handleSend(text) {
     voiceStore.getState().dismissError();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { QueryFailure } from '../common/QueryFailure';
 import { Button, DRAWINGS, EmptyState, Skeleton, SPACING } from '../ui';
 import { ConversationStarters } from './ConversationStarters';
-import { QueryFailure } from './QueryFailure';
 
 function PlaceholderContent({ companion: { query, status, sendOrDraftMessage }, ...starterProps }) {
   const { t } = useTranslation('aiChat');

@@ -1,5 +1,7 @@
+import { isRecentFlow } from '@leeward/domain/aiContext';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useNow } from '../../stores/deviceHooks';
 import { usePreferences, useProfile, useRecords } from '../../stores/recordHooks';
 import {
   Button,
@@ -56,7 +58,10 @@ export function ConversationStarters({ flowSessionId, onSend, onOpenContext }) {
   const { focus } = useProfile();
   const { aiDataSharing } = usePreferences();
   const isTallWindow = useIsTallWindow();
-  const flowSession = useRecords('flowSessions').find(({ id }) => id === flowSessionId);
+  const now = useNow();
+  const flowSession = useRecords('flowSessions').find(
+    (session) => session.id === flowSessionId && isRecentFlow(session, now),
+  );
   const openerIds = OPENER_IDS_BY_OUTCOME[flowSession?.outcome] ?? OPENER_IDS_BY_FOCUS[focus];
   const flowGreetingKey = aiDataSharing ? 'afterSharedFlow' : 'afterPrivateFlow';
   const greetingKey = flowSession ? flowGreetingKey : 'default';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { MessageList } from '../common/chat/MessageList';
+import { CrisisShortcuts } from './CrisisShortcuts';
 import { ReplyMessage } from './ReplyMessage';
 import { ReplyOptions } from './ReplyOptions';
 import { ReplySuggestions } from './ReplySuggestions';
@@ -7,9 +8,11 @@ import { TypingIndicator } from './TypingIndicator';
 import { UserMessage } from './UserMessage';
 
 export function ConversationView({ companion, onOpenContext }) {
-  const { messages, query, readAloud, retryMessage, sendOrDraftMessage } = companion;
+  const { messages, query, readAloud, recentCrisisRisk, retryMessage, sendOrDraftMessage } =
+    companion;
   const [selectedReply, setSelectedReply] = useState(null);
   const [newestMessage] = messages;
+  const isAnswered = newestMessage.role === 'assistant';
   const isReplyPending = messages.some(({ delivery }) => delivery?.isPending);
 
   function renderMessage(message) {
@@ -35,7 +38,8 @@ export function ConversationView({ companion, onOpenContext }) {
         hasOlderMessages={query.hasNextPage}
         onLoadOlder={() => query.fetchNextPage()}
       />
-      {newestMessage.role === 'assistant' && (
+      {isAnswered && recentCrisisRisk && <CrisisShortcuts risk={recentCrisisRisk} />}
+      {isAnswered && !recentCrisisRisk && (
         <ReplySuggestions reply={newestMessage} onSend={sendOrDraftMessage} />
       )}
       {selectedReply && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useAiChatActions, useConversations } from '../../stores/aiChat/aiChatHooks';
 import { useTimestampText } from '../common/chat/useTimestampText';
+import { QueryFailure } from '../common/QueryFailure';
 import {
   Button,
   Column,
@@ -20,7 +21,6 @@ import {
 } from '../ui';
 import { DeleteConversationSheet } from './DeleteConversationSheet';
 import { HISTORY_DRAWING } from './drawings';
-import { QueryFailure } from './QueryFailure';
 
 function ConversationRow({ conversation: { title, updatedAt }, onOpen, onDelete }) {
   const { t } = useTranslation('aiChat', { keyPrefix: 'conversations' });

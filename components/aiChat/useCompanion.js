@@ -39,13 +39,13 @@ export function useCompanion() {
   const now = useNow();
   const blockingCode = findBlockingCode({ isOffline: useIsOffline(), isSessionExpired, status });
 
-  // Nothing is sold beside a crisis message.
-  const hasRecentCrisis = conversation.messages.some(
+  const recentCrisis = conversation.messages.find(
     ({ risk, createdAt }) => isCrisisRisk(risk) && getElapsedMs(createdAt, now) < DAY_MS,
   );
 
   function explainRefusal(code) {
-    if (code === QUOTA_ERROR_CODES.free && !hasRecentCrisis && navigation.isFocused()) {
+    // Nothing is sold beside a crisis message.
+    if (code === QUOTA_ERROR_CODES.free && !recentCrisis && navigation.isFocused()) {
       navigation.navigate('Paywall', { feature: 'ai' });
     } else {
       showToast(t('draftKept'));
@@ -92,7 +92,7 @@ export function useCompanion() {
     ...conversation,
     status,
     blockingCode,
-    hasRecentCrisis,
+    recentCrisisRisk: recentCrisis?.risk ?? null,
     readAloud,
     sendMessage,
     sendOrDraftMessage,

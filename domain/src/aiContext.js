@@ -31,8 +31,13 @@ function findHardestPeriod(records) {
   return hardestPeriod ?? null;
 }
 
+/** Returns whether `session` ended recently enough for the model to receive its details. */
+export function isRecentFlow({ endedAt }, now) {
+  return endedAt !== null && getElapsedMs(endedAt, now) <= RECENT_FLOW_MAX_AGE_MS;
+}
+
 function summarizeRecentFlow(session, now) {
-  if (!session?.endedAt || getElapsedMs(session.endedAt, now) > RECENT_FLOW_MAX_AGE_MS) return null;
+  if (!session || !isRecentFlow(session, now)) return null;
   const { intensityStart, intensityEnd, outcome, triggers, exerciseId } = session;
   return { intensityStart, intensityEnd, outcome, triggers, exerciseId };
 }

@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { selectPreferences } from '../recordStore';
 import { CONVERSATIONS_QUERY_KEY, getMessagesQueryKey, STATUS_QUERY_KEY } from './queryKeys';
 
-export const AI_REQUEST_TIMEOUT_MS = 35_000;
+const AI_REQUEST_TIMEOUT_MS = 35_000;
 export const CONVERSATION_VALUE_NAME = 'aiConversationId';
 export const OUTBOX_VALUE_NAME = 'aiOutbox';
 export const DRAFT_VALUE_NAME = 'aiDraft';

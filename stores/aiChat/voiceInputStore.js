@@ -101,7 +101,9 @@ export function createVoiceInputStore({ services: { audioRecorder, clock }, tran
         if (file) audioRecorder.deleteFile(file);
       },
 
-      retryTranscription: () => transcribeFile(get().failedFile),
+      async retryTranscription() {
+        if (get().failedFile) await transcribeFile(get().failedFile);
+      },
 
       dismissError() {
         if (get().failedFile) audioRecorder.deleteFile(get().failedFile);

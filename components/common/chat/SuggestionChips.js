@@ -1,9 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, SPACING } from '../../ui';
 
-/** One scrolling line of chips above the composer. Each is `{ label, icon?, onPress }`. */
-export function SuggestionChips({ suggestions }) {
-  if (suggestions.length === 0) return null;
+/** One scrolling line of controls above the composer. */
+export function SuggestionRow({ children }) {
   return (
     <ScrollView
       horizontal
@@ -12,10 +11,20 @@ export function SuggestionChips({ suggestions }) {
       style={styles.list}
       contentContainerStyle={styles.content}
     >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Each of `suggestions` is `{ label, icon?, onPress }`. */
+export function SuggestionChips({ suggestions }) {
+  if (suggestions.length === 0) return null;
+  return (
+    <SuggestionRow>
       {suggestions.map((suggestion) => (
         <Chip key={suggestion.label} role="button" {...suggestion} />
       ))}
-    </ScrollView>
+    </SuggestionRow>
   );
 }
 

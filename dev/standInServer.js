@@ -5,7 +5,6 @@ import { createServices } from '@leeward/server/services';
 import { DEV_ENVIRONMENT } from './environment.js';
 import { startAiStandIn } from './features/ai.js';
 import { startBillingStandIn } from './features/billing.js';
-import { startCircleStandIn } from './features/circles.js';
 import { startMailServer } from './mailServer.js';
 
 /**
@@ -17,7 +16,6 @@ export async function startServerWithStandIns({ environment, onMail, extendApp }
     startMailServer(onMail),
     startAiStandIn(),
     startBillingStandIn(),
-    startCircleStandIn(),
   ]);
   const standInEnvironment = Object.assign({}, ...standIns.map((standIn) => standIn.environment));
   const services = Object.assign(

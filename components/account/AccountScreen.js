@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStores } from '../../contexts/StoresContext';
 import { useAccount } from '../../stores/account/useAccount';
 import { useProfile } from '../../stores/recordHooks';
+import { MutationSheet } from '../common/MutationSheet';
 import { SignInPrompt } from '../common/SignInPrompt';
 import {
   LandscapeCard,
@@ -17,7 +18,6 @@ import {
   Text,
 } from '../ui';
 import { ACCOUNT_DRAWINGS } from './drawings';
-import { MutationSheet } from './MutationSheet';
 import { SessionList } from './SessionList';
 import { SyncCard } from './SyncCard';
 
@@ -29,6 +29,7 @@ function SignOutRow() {
     <>
       <ListRow icon="log-out" title={t('signOut.action')} onPress={() => setIsSheetOpen(true)} />
       <MutationSheet
+        namespace="account"
         isOpen={isSheetOpen}
         mutation={signOut}
         title={t('signOut.title')}

@@ -9,6 +9,8 @@ import { startQueryPersistence, startQueryRefetching } from '../../stores/queryC
 
 // Each of these can be showing an emergency number, which nothing may cover or close.
 const SUPPORT_ROUTE_NAMES = ['SupportServices', 'Country', 'SafetyPlan'];
+// A refused request may have carried a crisis message, whose support card is now in the chat.
+const CHAT_ROUTE_NAMES = ['AiChat', 'CircleChat'];
 
 function useCurrentRouteName() {
   const navigation = useNavigation();
@@ -29,8 +31,7 @@ function useSessionNavigation() {
   const isFlowOpen = useStore(panicFlowStore, (state) => state.flow !== null);
   const routeName = useCurrentRouteName();
   const canNavigate = !isFlowOpen && !SUPPORT_ROUTE_NAMES.includes(routeName);
-  // The refused request may have carried a crisis message, whose support card is now in the chat.
-  const canOpenSignIn = canNavigate && routeName !== 'AiChat';
+  const canOpenSignIn = canNavigate && !CHAT_ROUTE_NAMES.includes(routeName);
 
   useEffect(() => {
     if (!isSignInPromptPending || !canOpenSignIn) return;

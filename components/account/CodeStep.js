@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStores } from '../../contexts/StoresContext';
+import { ScreenIntroduction } from '../common/ScreenIntroduction';
 import { useErrorText } from '../common/useErrorText';
 import { Button, FONTS, Screen, StackHeader, TextField, useBackButton } from '../ui';
 import { ACCOUNT_DRAWINGS } from './drawings';
 import { ResendButton } from './ResendButton';
-import { ScreenIntroduction } from './ScreenIntroduction';
 
 export function CodeStep({ email, onBack, onSignIn }) {
   const { t } = useTranslation('account');

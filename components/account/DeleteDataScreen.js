@@ -5,10 +5,10 @@ import { useStores } from '../../contexts/StoresContext';
 import { listUnsyncedChanges } from '../../stores/account/syncEntries';
 import { useAccount } from '../../stores/account/useAccount';
 import { useEntitlement } from '../../stores/premium/useEntitlement';
+import { MutationSheet } from '../common/MutationSheet';
+import { ScreenIntroduction } from '../common/ScreenIntroduction';
 import { Banner, Button, Card, IconTile, Row, Screen, StackHeader, Text } from '../ui';
 import { ACCOUNT_DRAWINGS } from './drawings';
-import { MutationSheet } from './MutationSheet';
-import { ScreenIntroduction } from './ScreenIntroduction';
 
 /** One way to delete data. `textKey` holds its text, and `children` go in its confirmation. */
 function DeletionCard({ textKey, icon, buttonVariant, onDelete, children }) {
@@ -33,6 +33,7 @@ function DeletionCard({ textKey, icon, buttonVariant, onDelete, children }) {
         onPress={() => setIsSheetOpen(true)}
       />
       <MutationSheet
+        namespace="account"
         isOpen={isSheetOpen}
         mutation={deletion}
         title={t('sheetTitle')}

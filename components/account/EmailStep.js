@@ -6,6 +6,7 @@ import { useStores } from '../../contexts/StoresContext';
 import { useAccount } from '../../stores/account/useAccount';
 import { useIsOffline } from '../../stores/deviceHooks';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { ScreenIntroduction } from '../common/ScreenIntroduction';
 import { useErrorText } from '../common/useErrorText';
 import { useForm } from '../common/useForm';
 import {
@@ -20,7 +21,6 @@ import {
   TextField,
 } from '../ui';
 import { ACCOUNT_DRAWINGS } from './drawings';
-import { ScreenIntroduction } from './ScreenIntroduction';
 
 function LegalLinks() {
   const { t } = useTranslation('account');

@@ -4,11 +4,11 @@ import { useStores } from '../../contexts/StoresContext';
 import { exportData } from '../../stores/account/exportData';
 import { useAccount } from '../../stores/account/useAccount';
 import { useRecords } from '../../stores/recordHooks';
+import { ScreenIntroduction } from '../common/ScreenIntroduction';
 import { useErrorText } from '../common/useErrorText';
 import { useFormatters } from '../common/useFormatters';
 import { Banner, Button, InlineError, ListRow, ListSection, Screen, StackHeader } from '../ui';
 import { ACCOUNT_DRAWINGS } from './drawings';
-import { ScreenIntroduction } from './ScreenIntroduction';
 
 function ExportContents({ isSignedIn }) {
   const { t } = useTranslation('account');

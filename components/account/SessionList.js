@@ -2,9 +2,9 @@ import { getLocalDate } from '@leeward/domain/localDate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRevokeSession, useSessions } from '../../stores/account/useSessions';
+import { MutationSheet } from '../common/MutationSheet';
 import { useFormatters } from '../common/useFormatters';
 import { Banner, ListRow, ListSection, Skeleton } from '../ui';
-import { MutationSheet } from './MutationSheet';
 
 /** The phones that are signed in to the account. Each other one can be signed out from here. */
 export function SessionList() {
@@ -41,6 +41,7 @@ export function SessionList() {
         ))}
       </ListSection>
       <MutationSheet
+        namespace="account"
         isOpen={Boolean(selectedSession)}
         mutation={revocation}
         title={t('sessions.revokeTitle', { name: getName(selectedSession) })}

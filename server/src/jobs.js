@@ -3,7 +3,6 @@ import { accountJobs } from './account/jobs.js';
 import { aiJobs } from './ai/jobs.js';
 import { authJobs } from './auth/jobs.js';
 import { billingJobs } from './billing/jobs.js';
-import { circleJobs } from './circles/jobs.js';
 import { moderationJobs } from './moderation/jobs.js';
 import { pulseJobs } from './pulse/jobs.js';
 
@@ -18,7 +17,6 @@ export const JOBS = [
   ...pulseJobs,
   ...billingJobs,
   ...aiJobs,
-  ...circleJobs,
   ...moderationJobs,
 ];
 

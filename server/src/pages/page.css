@@ -170,6 +170,18 @@ input[aria-invalid='true'] {
   font-size: 0.875rem;
 }
 
+.invite-code {
+  padding: 20px;
+  border-radius: 22px;
+  background: var(--surface);
+  color: var(--text);
+  font-size: 1.875rem;
+  font-weight: 600;
+  letter-spacing: 0.12em;
+  text-align: center;
+  user-select: all;
+}
+
 footer {
   margin-top: 24px;
   padding-top: 16px;

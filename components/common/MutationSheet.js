@@ -1,9 +1,12 @@
-import { useErrorText } from '../common/useErrorText';
 import { ConfirmationSheet, InlineError } from '../ui';
+import { useErrorText } from './useErrorText';
 
-/** A confirmation that runs `mutation`, a result of useMutation, and shows its progress or error. */
-export function MutationSheet({ mutation, onClose, children, ...sheetProps }) {
-  const getErrorText = useErrorText('account');
+/**
+ * A confirmation that runs `mutation`, a result of useMutation, and shows its progress or error.
+ * `namespace` holds the text of its error codes.
+ */
+export function MutationSheet({ mutation, namespace, onClose, children, ...sheetProps }) {
+  const getErrorText = useErrorText(namespace);
 
   function handleClose() {
     if (mutation.isError) mutation.reset();

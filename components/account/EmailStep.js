@@ -74,6 +74,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
         {...fieldProps}
         label={t('signIn.emailLabel')}
         icon="mail"
+        placeholder={t('signIn.emailPlaceholder')}
         error={fieldProps.error && t('signIn.invalidEmail')}
         inputMode="email"
         autoComplete="email"

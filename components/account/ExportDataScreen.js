@@ -3,26 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../../contexts/StoresContext';
 import { exportData } from '../../stores/account/exportData';
 import { useAccount } from '../../stores/account/useAccount';
-import { useRecords } from '../../stores/recordHooks';
 import { ScreenIntroduction } from '../common/ScreenIntroduction';
 import { useErrorText } from '../common/useErrorText';
-import { useFormatters } from '../common/useFormatters';
 import { Banner, Button, InlineError, ListRow, ListSection, Screen, StackHeader } from '../ui';
 import { ACCOUNT_DRAWINGS } from './drawings';
 
 function ExportContents({ isSignedIn }) {
   const { t } = useTranslation('account');
-  const { formatNumber } = useFormatters();
-  const flowCount = useRecords('flowSessions').length;
-  const checkinCount = useRecords('dailySignals').length;
-  const historyText = t('export.history', {
-    flows: t('export.flows', { count: flowCount, total: formatNumber(flowCount) }),
-    checkins: t('export.checkins', { count: checkinCount, total: formatNumber(checkinCount) }),
-  });
-
   return (
     <ListSection title={t('export.contentsTitle')}>
-      <ListRow icon="activity" title={t('export.historyTitle')} subtitle={historyText} />
+      <ListRow icon="activity" title={t('export.historyTitle')} subtitle={t('export.history')} />
       <ListRow icon="map" title={t('export.plansTitle')} subtitle={t('export.plans')} />
       {isSignedIn && (
         <ListRow icon="cloud" title={t('export.accountTitle')} subtitle={t('export.account')} />

@@ -2,8 +2,8 @@ import { buildCirclePath } from '../ui';
 
 export const ACCOUNT_DRAWINGS = {
   key: {
-    inkPath: `${buildCirclePath(23, 39, 11)}M31 31l19-19M45 17l6 6M39 23l4 4`,
-    accentPath: `${buildCirclePath(22, 40, 3.5)}M47 39v10M42 44h10`,
+    inkPath: 'M31 32a11 11 0 1 0 0 8h7l3 4l3-4l3 4l8-8l-4-4z',
+    accentPath: `${buildCirclePath(18, 36, 3)}M44 24v-8M37 24l-3-5M51 24l3-5`,
   },
   envelope: {
     inkPath: 'M19 24l-7 5v19a4 4 0 0 0 4 4h32a4 4 0 0 0 4-4V29l-7-5M12 29l20 13l20-13',

@@ -132,6 +132,6 @@ export function CommunityPulse() {
 }
 
 const styles = StyleSheet.create({
-  totals: { paddingBottom: 76 },
+  totals: { paddingBottom: 88 },
   totalRow: { alignItems: 'flex-start' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Column, LineIllustration, SPACING, Text, useIsTallWindow } from '../ui';
 
-/** The top of an account screen. A short window leaves the drawing out, to keep room for a keyboard. */
+/** The top of a screen. A short window leaves the drawing out, to keep room for a keyboard. */
 export function ScreenIntroduction({ drawing, title, message }) {
   const isTall = useIsTallWindow();
   return (

@@ -1,1 +1,4 @@
-export const premiumRoutes = [];
+export const premiumRoutes = [
+  { name: 'Paywall', getComponent: () => require('./PaywallScreen').PaywallScreen },
+  { name: 'Subscription', getComponent: () => require('./SubscriptionScreen').SubscriptionScreen },
+];

@@ -1,8 +1,19 @@
+import {
+  FREE_ENTITLEMENT,
+  getSubscriptionPhase,
+  isEntitlementActive,
+} from '@leeward/domain/billing';
+import { useNow } from '../deviceHooks';
 import { useLocalValue } from '../valueHooks';
+import { ENTITLEMENT_VALUE_NAME } from './billingStore';
 
-const FREE_ENTITLEMENT = { tier: 'free', productId: null, expiresAt: null, inTrial: false };
-
+/** Returns the entitlement that the server last reported. Premium holds until its `expiresAt`. */
 export function useEntitlement() {
-  const [entitlement] = useLocalValue('entitlement', FREE_ENTITLEMENT);
-  return { ...entitlement, isPremium: entitlement.tier === 'premium' };
+  const [entitlement] = useLocalValue(ENTITLEMENT_VALUE_NAME, FREE_ENTITLEMENT);
+  const now = useNow();
+  return {
+    ...entitlement,
+    isPremium: isEntitlementActive(entitlement, now),
+    phase: getSubscriptionPhase(entitlement, now),
+  };
 }

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { Column, Icon, Row, Text } from '../ui';
+
+const BENEFITS = ['ai', 'stats', 'guidance', 'tools'];
+
+/** What Premium adds. The benefit that covers the optional `feature` is emphasised. */
+export function BenefitList({ feature }) {
+  const { t } = useTranslation('premium');
+  const emphasisedBenefit = feature === 'risk_windows' ? 'stats' : feature;
+  return (
+    <Column gap="sm">
+      {BENEFITS.map((benefit) => (
+        <Row key={benefit} gap="md">
+          <Icon name="check" color="success" />
+          <Text variant={benefit === emphasisedBenefit ? 'bodyStrong' : 'body'}>
+            {t(`benefits.${benefit}`)}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}

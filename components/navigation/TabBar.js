@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useHasUnreadMessages } from '../../stores/circles/circleHooks';
 import {
   Icon,
   MIN_TARGET_SIZE,
@@ -40,7 +41,7 @@ function PanicFlowShortcut() {
   );
 }
 
-function TabButton({ routeName, isSelected, onPress }) {
+function TabButton({ routeName, isSelected, hasUnread, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const color = isSelected ? 'text' : 'textSecondary';
@@ -50,10 +51,14 @@ function TabButton({ routeName, isSelected, onPress }) {
       label={label}
       role="tab"
       aria-selected={isSelected}
+      accessibilityHint={hasUnread ? t('circles:unreadHint') : undefined}
       onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}
     >
-      <Icon name={TAB_ICONS[routeName]} size={22} color={color} />
+      <View>
+        <Icon name={TAB_ICONS[routeName]} size={22} color={color} />
+        {hasUnread && <View style={styles.unreadDot} />}
+      </View>
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={color}
@@ -70,6 +75,7 @@ function TabButton({ routeName, isSelected, onPress }) {
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles(buildStyles);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasUnreadMessages = useHasUnreadMessages();
   if (isKeyboardVisible) return null;
 
   const selectedName = state.routes[state.index].name;
@@ -82,6 +88,7 @@ export function TabBar({ state, navigation, insets }) {
             key={key}
             routeName={name}
             isSelected={name === selectedName}
+            hasUnread={name === 'Circles' && hasUnreadMessages}
             onPress={() => navigation.navigate(name)}
           />
         ))}
@@ -120,4 +127,13 @@ const buildStyles = (colors) => ({
   },
   selectedTab: { backgroundColor: colors.surfaceSecondary },
   tabLabel: { fontSize: 12, lineHeight: 16 },
+  unreadDot: {
+    position: 'absolute',
+    top: -2,
+    right: -8,
+    width: 9,
+    height: 9,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.accent,
+  },
 });

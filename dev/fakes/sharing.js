@@ -1,3 +1,10 @@
 export function createFakeSharingService() {
-  return {};
+  const sharedTexts = [];
+  const copiedTexts = [];
+  return {
+    sharedTexts,
+    copiedTexts,
+    shareText: async (text) => sharedTexts.push(text),
+    copyText: async (text) => copiedTexts.push(text),
+  };
 }

@@ -1,10 +1,21 @@
-/** Resolves to `{ environment?, serviceOverrides?, close? }` for the dev and preview servers. */
+import { randomUUID } from 'node:crypto';
+import { redeemReceipt } from '@leeward/server/billing/subscriptionService';
+import { buildFakeReceipt } from '../fakes/billingService.js';
+import { createFakeReceiptVerifier } from '../fakes/receiptVerifier.js';
+
 export async function startBillingStandIn() {
-  return {};
+  return { serviceOverrides: { receiptVerifiers: { apple: createFakeReceiptVerifier() } } };
 }
 
-/** Runs with `(services, { free, premium, supporter })` on a new dev database. */
-export async function seedBillingData() {}
+/** Gives the Premium test user a yearly subscription. */
+export async function seedBillingData(services, { premium }) {
+  const { serviceOverrides } = await startBillingStandIn();
+  const receipt = buildFakeReceipt({ now: services.clock.getNow(), subscriptionId: randomUUID() });
+  await redeemReceipt(
+    { ...services, ...serviceOverrides },
+    { userId: premium.id, store: 'apple', receipt },
+  );
+}
 
 /** A Fastify plugin with routes under /dev, through which Playwright arranges server state. */
 export async function registerBillingTestRoutes() {}

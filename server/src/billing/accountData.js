@@ -1,7 +1,14 @@
-/** Resolves to what the account export holds under "billing", given `(services, userId)`. */
-export async function exportBillingData() {
-  return {};
+import { getEntitlement } from './entitlements.js';
+import { deleteSubscriptions, listSubscriptions } from './repository.js';
+
+export async function exportBillingData(services, userId) {
+  return {
+    entitlement: await getEntitlement(services, userId),
+    subscriptions: await listSubscriptions(services.database, userId),
+  };
 }
 
-/** Runs with `(services, userId)` at deletion, and again before the wipe. It must be idempotent. */
-export async function releaseBillingData() {}
+/** Frees the subscriptions as soon as the account is deleted, so that a new account can restore them. */
+export function releaseBillingData({ database }, userId) {
+  return deleteSubscriptions(database, userId);
+}

@@ -1,11 +1,13 @@
-const FREE_ENTITLEMENT = { tier: 'free', productId: null, expiresAt: null, inTrial: false };
+import { FREE_ENTITLEMENT, isEntitlementActive } from '@leeward/domain/billing';
+import { listEntitlements } from './repository.js';
 
-/** Resolves to `{ tier, productId, expiresAt, inTrial }`. The tier is free once `expiresAt` has passed. */
+/** Resolves to the active entitlement of `userId` that lasts longest, or else to a free one. */
 export async function getEntitlement({ database, clock }, userId) {
-  const { rows } = await database.query(
-    `SELECT tier, product_id AS "productId", expires_at AS "expiresAt", in_trial AS "inTrial"
-     FROM entitlements WHERE user_id = $1 AND expires_at > $2`,
-    [userId, clock.getNow()],
+  const entitlements = await listEntitlements(database, userId);
+  const activeEntitlement = entitlements.find((entitlement) =>
+    isEntitlementActive(entitlement, clock.getNow()),
   );
-  return rows[0] ?? FREE_ENTITLEMENT;
+  return (
+    activeEntitlement ?? { ...FREE_ENTITLEMENT, ...entitlements[0], tier: 'free', inTrial: false }
+  );
 }

@@ -50,6 +50,8 @@ export function useOpenConversation() {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextBefore,
     enabled: conversationId !== null,
+    // After a quick restart, the cache on disk can be fresh and still lack the latest exchange.
+    refetchOnMount: 'always',
   });
 
   const storedMessages = query.data?.pages.flatMap((page) => page.messages) ?? [];

@@ -5,7 +5,6 @@ import fastifyStatic from '@fastify/static';
 import { startSession } from '@leeward/server/auth/sessionService';
 import closeWithGrace from 'close-with-grace';
 import { createTemporaryDatabase } from './database.js';
-import { registerBillingTestRoutes } from './features/billing.js';
 import { registerCircleTestRoutes } from './features/circles.js';
 import { seedRecords } from './seedRecords.js';
 import { startServerWithStandIns } from './standInServer.js';
@@ -30,7 +29,6 @@ async function registerPreviewRoutes(app, { services }) {
     route.config = { ...route.config, isPublic: true };
   });
   app.register(registerAccountTestRoutes, { services });
-  app.register(registerBillingTestRoutes, { services });
   app.register(registerCircleTestRoutes, { services });
   await app.register(fastifyStatic, {
     root: path.join(import.meta.dirname, 'dist'),

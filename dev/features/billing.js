@@ -16,6 +16,3 @@ export async function seedBillingData(services, { premium }) {
     { userId: premium.id, store: 'apple', receipt },
   );
 }
-
-/** A Fastify plugin with routes under /dev, through which Playwright arranges server state. */
-export async function registerBillingTestRoutes() {}

@@ -3,29 +3,30 @@ import { readFile } from 'node:fs/promises';
 const ASSET_CACHE_CONTROL = 'public, max-age=86400';
 
 const ASSETS = [
-  { name: 'page.css', type: 'text/css', specifier: './page.css' },
-  { name: 'shore.svg', type: 'image/svg+xml', specifier: './shore.svg' },
+  { name: 'page.css', type: 'text/css', fileUrl: import.meta.resolve('./page.css') },
+  { name: 'shore.svg', type: 'image/svg+xml', fileUrl: import.meta.resolve('./shore.svg') },
   {
     name: 'newsreader-500.ttf',
     type: 'font/ttf',
-    specifier: '@expo-google-fonts/newsreader/500Medium/Newsreader_500Medium.ttf',
+    fileUrl: import.meta
+      .resolve('@expo-google-fonts/newsreader/500Medium/Newsreader_500Medium.ttf'),
   },
   {
     name: 'figtree-400.ttf',
     type: 'font/ttf',
-    specifier: '@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf',
+    fileUrl: import.meta.resolve('@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf'),
   },
   {
     name: 'figtree-600.ttf',
     type: 'font/ttf',
-    specifier: '@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf',
+    fileUrl: import.meta.resolve('@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf'),
   },
 ];
 
 /** Serves the styles and fonts of the public pages, so that no third party sees a visit. */
 export async function registerPageAssetRoutes(app) {
-  for (const { name, type, specifier } of ASSETS) {
-    const content = await readFile(new URL(import.meta.resolve(specifier)));
+  for (const { name, type, fileUrl } of ASSETS) {
+    const content = await readFile(new URL(fileUrl));
     app.get(
       `/pages/${name}`,
       { config: { isPublic: true }, schema: { hide: true } },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildProfile } from '../../../domain/tests/recordBuilders.js';
 import { openApp, pressButton } from './preview.js';
 
-export function createEmailAddress() {
+function createEmailAddress() {
   return `sam.${randomUUID().slice(0, 8)}@example.com`;
 }
 

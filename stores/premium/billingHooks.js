@@ -41,6 +41,8 @@ export function useEntitlementRefresh({ shouldVerifyAll = false } = {}) {
       return null;
     },
     enabled: useHasSession(),
+    // A query without data ignores `refetch` during its first fetch, which would drop a purchase.
+    initialData: null,
     staleTime: 0,
     refetchInterval: hasUndeliveredPurchase && DELIVERY_RETRY_INTERVAL_MS,
     meta: { isPersisted: false },

@@ -1,0 +1,40 @@
+import { buildSearchIndex, searchLibrary } from '@leeward/domain/librarySearch';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findLibraryItem } from '../../content/library/catalog';
+import { listSearchDocuments } from '../../content/library/searchDocuments';
+import { RiskNotice } from '../common/RiskNotice';
+import { useAnnouncement } from '../common/useAnnouncement';
+import { Button, EmptyState } from '../ui';
+import { EMPTY_STATE_DRAWINGS } from './drawings';
+import { ItemSection } from './ItemSection';
+
+function useMatchingItems(query) {
+  const { i18n } = useTranslation();
+  const resources = i18n.getResourceBundle(i18n.language, 'library');
+  const index = useMemo(() => buildSearchIndex(listSearchDocuments(resources)), [resources]);
+  return searchLibrary({ index, query }).map(findLibraryItem);
+}
+
+export function SearchResults({ query, onBrowse }) {
+  const { t } = useTranslation('library', { keyPrefix: 'search' });
+  const items = useMatchingItems(query);
+  const resultCountText = t('resultCount', { count: items.length });
+  useAnnouncement(resultCountText);
+
+  return (
+    <>
+      <RiskNotice text={query} />
+      <ItemSection title={resultCountText} items={items} />
+      {items.length === 0 && (
+        <EmptyState
+          drawing={EMPTY_STATE_DRAWINGS.book}
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+        >
+          <Button label={t('browse')} variant="secondary" onPress={onBrowse} />
+        </EmptyState>
+      )}
+    </>
+  );
+}

@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
+import { lockCircle } from '../src/circles/circleRepository.js';
+import { deleteMember } from '../src/circles/memberRepository.js';
+import { postMessage } from '../src/circles/messageService.js';
 import {
   addTestMember,
   createNamedUser,
@@ -136,6 +140,33 @@ describe('the owner', () => {
     await owner.sendRequest('DELETE', path);
 
     assert.deepEqual(await fetchCircles(member), []);
+  });
+});
+
+describe('postMessage', () => {
+  const { database } = server.services;
+
+  async function waitUntilQueryIsBlocked() {
+    const { rowCount } = await database.query(
+      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    );
+    if (rowCount === 0) await waitUntilQueryIsBlocked();
+  }
+
+  it('leaves out a member who was removed while it waited for the lock', async () => {
+    const { circle, owner, member } = await createTestCircle(server);
+    const draft = { id: randomUUID(), circleId: circle.id, authorId: owner.id };
+    const client = await database.connect();
+    await client.query('BEGIN');
+    await lockCircle(client, circle.id);
+    await deleteMember(client, { circleId: circle.id, userId: member.id });
+
+    const posting = postMessage(server.services, { ...draft, kind: 'text', text: 'Private' });
+    await waitUntilQueryIsBlocked();
+    await client.query('COMMIT');
+    client.release();
+
+    assert.deepEqual((await posting).recipientIds, [owner.id]);
   });
 });
 

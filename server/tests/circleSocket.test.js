@@ -210,6 +210,14 @@ describe('limits', () => {
     });
   }
 
+  it('closes a user’s oldest socket when they open a thirteenth', async () => {
+    const { owner, ownerClient } = await createConnectedCircle();
+
+    for (let index = 0; index < 12; index += 1) await joinCircleClient(serverUrl, owner.token);
+
+    assert.deepEqual(await ownerClient.waitForClose(), { code: 1008, reason: 'too_many_sockets' });
+  });
+
   it('refuses the thirty-first message in 10 seconds', async ({ mock }) => {
     const { circle, ownerClient } = await createConnectedCircle();
     mock.timers.enable({ apis: ['Date'], now: Date.now() });

@@ -12,7 +12,7 @@ import { useIsAppActive, useIsAppLocked } from '../../../stores/deviceHooks';
 import { MessageList } from '../../common/chat/MessageList';
 import { QueryFailure } from '../../common/QueryFailure';
 import { useAnnouncement } from '../../common/useAnnouncement';
-import { Banner, Column, Skeleton, SPACING } from '../../ui';
+import { Banner, Column, DRAWINGS, EmptyState, Skeleton, SPACING } from '../../ui';
 import { MessageActions } from '../MessageActions';
 import { useMessageText } from '../useMessageText';
 import { CircleMessage, isSystemMessage } from './CircleMessage';
@@ -69,6 +69,17 @@ export function CircleConversation({ circle }) {
         ) : (
           <Skeleton heights={[64, 96, 64]} />
         )}
+      </ScrollView>
+    );
+  }
+  if (messages[0].sequenceNumber === 1) {
+    return (
+      <ScrollView contentContainerStyle={styles.placeholder}>
+        <EmptyState
+          drawing={DRAWINGS.speech}
+          title={t('chat.emptyTitle')}
+          message={t('chat.emptyMessage')}
+        />
       </ScrollView>
     );
   }

@@ -3,9 +3,11 @@ import { Text } from '../../ui';
 import { HorizonCard } from '../HorizonCard';
 
 /** `authorName` is left out for the user's own card. */
-export function ProgressCard({ card, authorName }) {
+export function ProgressCard({ card, authorName, isPreview = false }) {
   const { t } = useTranslation('circles');
-  const overline = t('card.overline', { name: authorName ?? t('you') });
+  const overline = t(isPreview ? 'card.preview' : 'card.overline', {
+    name: authorName ?? t('you'),
+  });
   const figure = t(`card.${card.metric}.figure`, { count: card.count });
   const caption = card.label ?? t(`card.${card.metric}.caption`);
   return (

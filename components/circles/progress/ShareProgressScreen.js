@@ -12,12 +12,13 @@ import {
   DRAWINGS,
   EmptyState,
   InlineError,
+  ListRow,
+  ListSection,
   Overline,
   Row,
   Screen,
   StackHeader,
   SwitchRow,
-  Text,
   useAppearance,
 } from '../../ui';
 import { CircleGuard } from '../CircleGuard';
@@ -63,8 +64,7 @@ function CardForm({ circle, options, header }) {
   );
   return (
     <Screen header={header} footer={footer}>
-      <ProgressCard card={card} />
-      <Text color="textSecondary">{t('message')}</Text>
+      <ProgressCard card={card} isPreview />
       <Overline role="heading">{t('choice')}</Overline>
       <Row isWrapping role="radiogroup" aria-label={t('choice')}>
         {options.map(({ id, title }) => (
@@ -77,15 +77,18 @@ function CardForm({ circle, options, header }) {
           />
         ))}
       </Row>
-      {hasBehaviour && (
-        <SwitchRow
-          icon="tag"
-          title={t('nameBehaviour')}
-          subtitle={t('nameBehaviourHint', { title: option.title })}
-          isOn={isBehaviourNamed}
-          onChange={setIsBehaviourNamed}
-        />
-      )}
+      <ListSection>
+        {hasBehaviour && (
+          <SwitchRow
+            icon="tag"
+            title={t('nameBehaviour')}
+            subtitle={t('nameBehaviourHint', { title: option.title })}
+            isOn={isBehaviourNamed}
+            onChange={setIsBehaviourNamed}
+          />
+        )}
+        <ListRow icon="lock" title={t('privacy')} subtitle={t('privacyHint')} />
+      </ListSection>
     </Screen>
   );
 }

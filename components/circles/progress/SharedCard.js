@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useCircleChatActions, useOutbox } from '../../../stores/circles/chatHooks';
-import { Button, Column, IconButton, Row } from '../../ui';
+import { Banner, Button, Column, IconButton, Row } from '../../ui';
 import { useMessageText } from '../useMessageText';
 import { ProgressCard } from './ProgressCard';
 
@@ -13,7 +12,6 @@ function EncourageButton({ message, authorName, isEncouraged }) {
   // One id for each button, so that a double tap sends one message.
   const [replyId] = useState(useServices().random.createUuid);
   const isQueued = useOutbox().some((entry) => entry.cardId === message.id);
-  const isSent = isEncouraged || isQueued;
 
   function sendEncouragement() {
     const text = t('encouragement', { name: authorName });
@@ -21,15 +19,15 @@ function EncourageButton({ message, authorName, isEncouraged }) {
     enqueueMessage({ id: replyId, circleId, kind: 'text', text, cardId });
   }
 
+  if (isEncouraged || isQueued)
+    return <Banner variant="accent" icon="heart" message={t('encouraged')} />;
   return (
     <Button
-      label={isSent ? t('encouraged') : t('encourage')}
-      icon={isSent ? 'check' : 'heart'}
+      label={t('encourage')}
+      icon="heart"
       variant="secondary"
       isCompact
-      isDisabled={isSent}
       onPress={sendEncouragement}
-      style={styles.button}
     />
   );
 }
@@ -44,7 +42,9 @@ export function SharedCard({ members, message, isEncouraged, onOpenActions }) {
     <Column gap="sm">
       <ProgressCard card={message.card} authorName={authorName} />
       <Row>
-        <EncourageButton message={message} authorName={authorName} isEncouraged={isEncouraged} />
+        <Column isFlexible>
+          <EncourageButton message={message} authorName={authorName} isEncouraged={isEncouraged} />
+        </Column>
         <IconButton
           icon="more-horizontal"
           label={t('card.options', { name: authorName })}
@@ -54,5 +54,3 @@ export function SharedCard({ members, message, isEncouraged, onOpenActions }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -4,20 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../../../contexts/StoresContext';
 import { useCircleCards } from '../../../stores/circles/circleHooks';
 import { useProfile } from '../../../stores/recordHooks';
+import { useTimestampText } from '../../common/chat/useTimestampText';
 import { QueryFailure } from '../../common/QueryFailure';
 import { Button, Column, DRAWINGS, EmptyState, Icon, ListRow, Row, Skeleton, Text } from '../../ui';
 import { MessageActions } from '../MessageActions';
 import { SharedCard } from './SharedCard';
 
-function EncouragementCount({ count }) {
+function CardHeading({ message: { createdAt, encouragerIds } }) {
   const { t } = useTranslation('circles');
-  if (count === 0) return null;
+  const getTimestampText = useTimestampText();
   return (
-    <Row justify="center">
-      <Icon name="heart" size={14} color="accentText" />
-      <Text variant="caption" color="textSecondary">
-        {t('progress.encouragementCount', { count })}
+    <Row justify="space-between" isWrapping>
+      <Text variant="captionStrong" color="textSecondary">
+        {getTimestampText(createdAt)}
       </Text>
+      {encouragerIds.length > 0 && (
+        <Row gap="xs">
+          <Icon name="heart" size={14} color="accentText" />
+          <Text variant="captionStrong" color="accentText">
+            {t('progress.encouragementCount', { count: encouragerIds.length })}
+          </Text>
+        </Row>
+      )}
     </Row>
   );
 }
@@ -54,13 +62,13 @@ export function SharedProgress({ circle }) {
       )}
       {query.data.cards.map((message) => (
         <Column key={message.id} gap="sm">
+          <CardHeading message={message} />
           <SharedCard
             members={circle.members}
             message={message}
             isEncouraged={message.encouragerIds.includes(accountId)}
             onOpenActions={setSelectedMessage}
           />
-          <EncouragementCount count={message.encouragerIds.length} />
         </Column>
       ))}
       {selectedMessage && (

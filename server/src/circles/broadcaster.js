@@ -8,6 +8,8 @@ import { listCirclesOfSession } from './circleRepository.js';
 import { CIRCLE_MESSAGE_TOPIC, CIRCLES_CHANGED_TOPIC } from './events.js';
 import { listMessagesToDeliver } from './messageRepository.js';
 
+const MAX_USER_CONNECTION_COUNT = 12;
+
 /**
  * Sends each Circle's messages to this instance's connections, once and in sequence order. The
  * database names the recipients of every message, so a subscription alone grants no access.
@@ -92,7 +94,9 @@ export function createBroadcaster({ database, eventBus, logger }) {
   return {
     async addConnection(connection) {
       const { userId } = connection.session;
-      connectionsByUserId.set(userId, new Set([...listConnections(userId), connection]));
+      const connections = [...listConnections(userId), connection];
+      connectionsByUserId.set(userId, new Set(connections));
+      connections.at(-MAX_USER_CONNECTION_COUNT - 1)?.closeForViolation('too_many_sockets');
       await subscribeToCircles(connection);
     },
 

@@ -103,19 +103,16 @@ export async function listLastMessages(database, userId) {
   const { rows } = await database.query({
     name: 'listLastCircleMessages',
     text: `SELECT last_message.*, (
-             SELECT count(*) FROM (
-               SELECT FROM circle_messages message
-               WHERE ${IS_VISIBLE_TO_MEMBER} AND sequence_number > member.read_sequence_number
-                 AND author_id <> member.user_id
-               ORDER BY sequence_number DESC LIMIT ${MAX_UNREAD_COUNT + 1}
-             ) unread
+             SELECT count(*) FROM circle_messages message
+             WHERE ${IS_VISIBLE_TO_MEMBER} AND author_id <> member.user_id AND sequence_number >
+               GREATEST(member.read_sequence_number, last_message."sequenceNumber" - $2)
            ) AS "unreadCount"
            FROM circle_members member, LATERAL (
              SELECT ${MESSAGE_COLUMNS} FROM circle_messages message
              WHERE ${IS_VISIBLE_TO_MEMBER} ORDER BY sequence_number DESC LIMIT 1
            ) last_message
            WHERE member.user_id = $1`,
-    values: [userId],
+    values: [userId, MAX_UNREAD_COUNT + 1],
   });
   return rows;
 }

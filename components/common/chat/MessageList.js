@@ -1,9 +1,12 @@
 import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
+import { useMutation } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, useAppearance } from '../../ui';
+import { Skeleton, SPACING, useAppearance } from '../../ui';
 import { SystemLine } from './MessageRow';
 import { useTimestampText } from './useTimestampText';
+
+const PREFETCH_VIEWPORT_COUNT = 3;
 
 const RenderMessageContext = createContext(null);
 
@@ -52,29 +55,40 @@ export function MessageList({
 }) {
   const { colors } = useAppearance();
   const getTimestampText = useTimestampText();
-  const { background, primary } = colors;
+  const olderPage = useMutation({ mutationFn: () => onLoadOlder() });
+
+  // chat-ui drops an `onEndReached` event at distance 0, which a fast scroll to the top produces.
+  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const remainingHeight = contentSize.height - contentOffset.y;
+    const isNearTop = remainingHeight < PREFETCH_VIEWPORT_COUNT * layoutMeasurement.height;
+    if (isNearTop && hasOlderMessages && !olderPage.isPending) olderPage.mutate();
+  }
 
   return (
     <RenderMessageContext value={renderMessage}>
       <Chat
         messages={messages.map(toChatMessage)}
         user={{ id: ownAuthorId }}
-        theme={{ ...defaultTheme, colors: { ...defaultTheme.colors, background, primary } }}
+        theme={{
+          ...defaultTheme,
+          colors: { ...defaultTheme.colors, background: colors.background },
+        }}
         showUserNames
         usePreviewData={false}
         customDateHeaderText={getTimestampText}
         // The composer is a sibling of the list, so that typing does not render the messages again.
         customBottomComponent={() => null}
-        isLastPage={!hasOlderMessages}
-        onEndReached={onLoadOlder}
         flatListProps={{
           CellRendererComponent: MessageCell,
           // The list is inverted, so its header is at the bottom.
           ListHeaderComponent: <View>{footer}</View>,
           ListHeaderComponentStyle: null,
+          ListFooterComponent: (
+            <View style={styles.top}>{olderPage.isPending && <Skeleton heights={[46]} />}</View>
+          ),
           contentContainerStyle: styles.content,
           keyboardShouldPersistTaps: 'handled',
-          onEndReachedThreshold: 2,
+          onScroll: handleScroll,
         }}
       />
     </RenderMessageContext>
@@ -83,6 +97,7 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.screen },
+  top: { paddingVertical: SPACING.sm },
   cell: { paddingBottom: SPACING.xs },
   lastCellOfGroup: { paddingBottom: 10 },
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach } from 'node:test';
+import { seedBillingData } from '../../../dev/features/billing.js';
 import {
   buildCannedCompletion,
   buildCompletion,
@@ -46,12 +47,7 @@ export async function createAiUser(
   const user = await createTestUser(server, {
     records: { preferences: [buildPreferences({ aiConsent: true, ...preferences })], ...records },
   });
-  if (isPremium) {
-    await database.query(
-      "INSERT INTO entitlements (user_id, tier, expires_at) VALUES ($1, 'premium', '2099-01-01Z')",
-      [user.id],
-    );
-  }
+  if (isPremium) await seedBillingData(server.services, { premium: user });
   if (usedCount > 0) {
     await database.query(
       "INSERT INTO ai_usage VALUES ($1, '2027-03-22', $2, '2027-03-23T00:00Z')",

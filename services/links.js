@@ -15,7 +15,7 @@ export function createLinkService() {
       return () => subscription.remove();
     },
 
-    /** Resolves to false when no app on the device handles `url`, such as `tel:` on a tablet. */
+    /** Resolves to false when no app handles `url`, or the user cancels the call prompt of iOS. */
     async openUrl(url) {
       try {
         await Linking.openURL(url);

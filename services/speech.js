@@ -1,3 +1,4 @@
+import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { runOptionalEffect } from './optionalEffect';
 
@@ -42,6 +43,8 @@ export function createSpeechService() {
   async function playRequest(request) {
     activeRequest = request;
     await Speech.stop();
+    // In the default audio mode, and in that of the tones, the iOS silent switch mutes speech.
+    await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: true });
     const options = await resolveVoiceOptions(request.voiceId);
     for (const part of splitText(request.text, Speech.maxSpeechInputLength)) {
       if (activeRequest !== request) return;

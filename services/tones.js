@@ -15,7 +15,8 @@ export function createToneService() {
   async function playFromStart(cue) {
     // Video and recording change the audio mode. This one keeps the user's music playing.
     await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: false });
-    players[cue] ??= createAudioPlayer(TONE_SOURCES[cue]);
+    // Deactivating the iOS audio session after a tone would also stop a video or speech.
+    players[cue] ??= createAudioPlayer(TONE_SOURCES[cue], { keepAudioSessionActive: true });
     await players[cue].seekTo(0);
     players[cue].play();
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../../contexts/StoresContext';
 import { useSyncStatus } from '../../stores/account/useSyncStatus';
 import { useSyncStatusText } from '../common/useSyncStatusText';
-import { Button, Card, Column, IconTile, Row, Text } from '../ui';
+import { Button, Card, Column, IconTile, LiveText, Row, Text } from '../ui';
 
 const STATUS_ICONS = {
   synced: { name: 'check', color: 'success' },
@@ -25,8 +25,8 @@ export function SyncCard() {
     <Card>
       <Row gap="md">
         <IconTile {...STATUS_ICONS[status]} />
-        <Column isFlexible role="status" aria-live="polite">
-          <Text variant="bodyStrong">{statusText}</Text>
+        <Column isFlexible role="status">
+          <LiveText variant="bodyStrong">{statusText}</LiveText>
           <Text variant="caption" color="textSecondary">
             {t(`syncDetail.${status}`)}
           </Text>

@@ -2,11 +2,10 @@ import { getBreathPhase } from '@leeward/domain/breathing';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { LandscapeBackdrop, Screen } from '../ui';
+import { LandscapeBackdrop, Screen, useAnnouncement } from '../ui';
 import { BreathingCircle } from './BreathingCircle';
 import { ExerciseHeading } from './ExerciseHeading';
 import { TimerControls } from './TimerControls';
-import { useAnnouncement } from './useAnnouncement';
 import { useCue } from './useCue';
 import { useTimer } from './useTimer';
 

@@ -15,7 +15,8 @@ export function CountdownRing({ countdown, size, children }) {
         rotation="counterclockwise"
         duration={durationSec}
         initialRemainingTime={remainingSec}
-        size={size}
+        // The native Svg truncates a fractional size, which would clip the ring.
+        size={Math.round(size)}
         strokeWidth={3}
         trailStrokeWidth={1.5}
         colors={colors.accent}

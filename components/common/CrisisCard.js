@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, Row, SPACING, Text } from '../ui';
+import { Button, Card, Column, Row, SPACING, Text, useAnnouncement } from '../ui';
 import { DialButton } from './dialler';
 import { useSupportRegion } from './useSupportRegion';
 
@@ -16,12 +16,14 @@ export function CrisisCard({ risk }) {
   const isSelfHarm = risk === 'self_harm';
   const isCrisisLineShown = isSelfHarm && Boolean(crisisLine);
   const messageKey = isSelfHarm && !crisisLine ? 'noCrisisLine' : `${risk}.message`;
+  const title = t(`crisisCard.${risk}.title`);
+  useAnnouncement(title);
 
   return (
     <Card color="dangerSurface" role="alert">
       <Column gap="xs">
         <Text variant="heading" role="heading">
-          {t(`crisisCard.${risk}.title`)}
+          {title}
         </Text>
         <Text variant="caption">{t(`crisisCard.${messageKey}`)}</Text>
       </Column>

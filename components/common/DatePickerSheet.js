@@ -6,6 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import {
   Column,
   IconButton,
+  LiveText,
   MIN_TARGET_SIZE,
   RADIUS,
   Row,
@@ -71,9 +72,9 @@ function Calendar({ value, minDate = '1970-01-01', maxDate = '9999-12-31', onCha
           label={t('datePicker.previousMonth')}
           onPress={() => addMonths(-1)}
         />
-        <Text variant="bodyStrong" isCentered aria-live="polite" style={styles.month}>
+        <LiveText variant="bodyStrong" isCentered style={styles.month}>
           {formatDate(`${month}-01`, 'shortMonth')}
-        </Text>
+        </LiveText>
         <IconButton
           icon="chevron-right"
           label={t('datePicker.nextMonth')}

@@ -4,11 +4,19 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
-import { Column, LandscapeBackdrop, LineIllustration, Overline, RADIUS, Screen, Text } from '../ui';
+import {
+  Column,
+  LandscapeBackdrop,
+  LineIllustration,
+  Overline,
+  RADIUS,
+  Screen,
+  Text,
+  useAnnouncement,
+} from '../ui';
 import { CountdownRing } from './CountdownRing';
 import { ExerciseHeading } from './ExerciseHeading';
 import { TimerControls } from './TimerControls';
-import { useAnnouncement } from './useAnnouncement';
 import { useCue } from './useCue';
 import { useTimer } from './useTimer';
 

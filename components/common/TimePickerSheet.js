@@ -1,7 +1,7 @@
 import { addMinutes } from '@leeward/domain/localDate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Chip, IconButton, Row, Sheet, Text } from '../ui';
+import { Button, Card, Chip, IconButton, LiveText, Row, Sheet, Text } from '../ui';
 import { useFormatters } from './useFormatters';
 
 const SUGGESTED_TIMES = ['07:00', '09:00', '12:00', '15:00', '18:00', '20:00', '22:00'];
@@ -34,9 +34,9 @@ function TimeForm({ initialTime, onSubmit }) {
   return (
     <>
       <Card>
-        <Text variant="display" isCentered aria-live="polite">
+        <LiveText variant="display" isCentered>
           {formatTime(time)}
-        </Text>
+        </LiveText>
         <TimeStepper unit={t('timePicker.hour')} stepMinutes={60} time={time} onChange={setTime} />
         <TimeStepper unit={t('timePicker.minute')} stepMinutes={5} time={time} onChange={setTime} />
       </Card>

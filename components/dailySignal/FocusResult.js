@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useInterests } from '../../stores/dailySignal/useDailySignal';
 import { usePreferences } from '../../stores/recordHooks';
 import { RiskNotice } from '../common/RiskNotice';
-import { useAnnouncement } from '../common/useAnnouncement';
 import { useOptionLabel } from '../common/useOptionLabel';
 import {
   Button,
@@ -20,6 +19,7 @@ import {
   Screen,
   StackHeader,
   Text,
+  useAnnouncement,
   useAppearance,
 } from '../ui';
 import { SupportNotices, WarningSignNotice } from './SignalNotices';

@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAnnouncement } from '../common/useAnnouncement';
 import { useCue } from '../common/useCue';
-import { Icon, IconButton, SPACING, Text } from '../ui';
+import { Icon, IconButton, SPACING, Text, useAnnouncement } from '../ui';
 import { ACHIEVEMENT_ICONS } from './achievements/achievementIcons';
 import { CelebrationEmblem } from './CelebrationEmblem';
 import { MessageCard } from './MessageCard';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { useAnnouncement } from '../common/useAnnouncement';
 import { Banner, Screen, SPACING } from '../ui';
 
 /**
@@ -10,14 +9,15 @@ import { Banner, Screen, SPACING } from '../ui';
 export function RecordListScreen({ header, deletion, deletedMessage, ...listProps }) {
   const { t } = useTranslation('journey');
   const undoAction = { label: t('undo'), onPress: deletion.undoDeletion };
-  useAnnouncement(deletion.canUndo ? deletedMessage : null);
 
   return (
     <Screen
       header={header}
       isScrollable={false}
       footer={
-        deletion.canUndo && <Banner icon="check" message={deletedMessage} action={undoAction} />
+        deletion.canUndo && (
+          <Banner icon="check" message={deletedMessage} action={undoAction} isAnnounced />
+        )
       }
     >
       <FlatList contentContainerStyle={styles.content} {...listProps} />

@@ -13,6 +13,7 @@ import { createLinkingOptions } from './linking';
 import { Notices } from './Notices';
 import { STACK_ROUTES } from './routes';
 import { ScreenGuard } from './ScreenGuard';
+import { useBackFallback } from './useBackFallback';
 
 const Stack = createStackNavigator();
 
@@ -21,6 +22,7 @@ function RootStack() {
   const rootRouteName = useRootRouteName();
   const isMotionReduced = useReducedMotion();
   const hasRestoredFlow = panicFlowStore.getState().flow !== null;
+  useBackFallback();
 
   return (
     <Stack.Navigator
@@ -28,6 +30,10 @@ function RootStack() {
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
+        // Otherwise iOS draws every screen above the modal Panic Flow as an inset sheet.
+        presentation: 'card',
+        // The fade animation would make the swipe back vertical.
+        gestureDirection: 'horizontal',
         ...(isMotionReduced && { animation: 'fade' }),
       }}
     >

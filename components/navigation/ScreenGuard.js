@@ -3,7 +3,7 @@ import { useIsAppLocked } from '../../stores/deviceHooks';
 import { useIsHistoryLoaded } from '../../stores/recordHooks';
 import { LockScreen } from '../settings/LockScreen';
 import { Column, Screen, Skeleton } from '../ui';
-import { SheetVisibilityContext } from '../ui/SheetHost';
+import { ScreenVisibilityContext } from '../ui/SheetHost';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ErrorScreen } from './ErrorScreen';
 
@@ -16,7 +16,7 @@ function PrivateContent({ children }) {
   return (
     <>
       {isLocked && <LockScreen />}
-      <SheetVisibilityContext value={!isLocked}>
+      <ScreenVisibilityContext value={!isLocked}>
         <Column key={accountId} isFlexible style={isLocked && { display: 'none' }}>
           {isHistoryLoaded ? (
             children
@@ -26,7 +26,7 @@ function PrivateContent({ children }) {
             </Screen>
           )}
         </Column>
-      </SheetVisibilityContext>
+      </ScreenVisibilityContext>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useHasUnreadMessages } from '../../stores/circles/circleHooks';
 import {
@@ -41,7 +41,7 @@ function PanicFlowShortcut() {
   );
 }
 
-function TabButton({ routeName, isSelected, hasUnread, onPress }) {
+function TabButton({ routeName, position, isSelected, hasUnread, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const color = isSelected ? 'text' : 'textSecondary';
@@ -51,6 +51,8 @@ function TabButton({ routeName, isSelected, hasUnread, onPress }) {
       label={label}
       role="tab"
       aria-selected={isSelected}
+      // VoiceOver has no trait for the tab role, and would read the label alone.
+      aria-valuetext={Platform.select({ ios: t('tabPosition', position) })}
       accessibilityHint={hasUnread ? t('circles:unreadHint') : undefined}
       onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}
@@ -83,10 +85,11 @@ export function TabBar({ state, navigation, insets }) {
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
       {selectedName !== 'Home' && <PanicFlowShortcut />}
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }) => (
+        {state.routes.map(({ key, name }, index) => (
           <TabButton
             key={key}
             routeName={name}
+            position={{ number: index + 1, total: state.routes.length }}
             isSelected={name === selectedName}
             hasUnread={name === 'Circles' && hasUnreadMessages}
             onPress={() => navigation.navigate(name)}

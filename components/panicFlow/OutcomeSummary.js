@@ -4,8 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useStores } from '../../contexts/StoresContext';
-import { useAnnouncement } from '../common/useAnnouncement';
-import { Icon, LandscapeCard, LightStatusBar, Overline, Row, SPACING, Text } from '../ui';
+import {
+  Icon,
+  LandscapeCard,
+  LightStatusBar,
+  Overline,
+  Row,
+  SPACING,
+  Text,
+  useAnnouncement,
+} from '../ui';
 
 function IntensityChange({ intensityStart, intensityEnd }) {
   const { t } = useTranslation('panicFlow');

@@ -1,6 +1,6 @@
 import { getCurrentStep } from '@leeward/domain/panicFlow';
 import { useWakeLock } from '../common/useWakeLock';
-import { LandscapeBackdrop, useBackButton, useGoBack } from '../ui';
+import { LandscapeBackdrop } from '../ui';
 import { BreathingStep } from './BreathingStep';
 import { NextMenu } from './NextMenu';
 import { OutcomeStep } from './OutcomeStep';
@@ -11,7 +11,6 @@ import { WaveStep } from './WaveStep';
 
 export function PanicFlowScreen({ navigation, route }) {
   const { flow, actions } = usePanicFlow({ navigation, route });
-  useBackButton(useGoBack());
   useWakeLock();
 
   if (!flow) return <LandscapeBackdrop hasSun={false} />;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ExerciseHeading } from '../common/ExerciseHeading';
-import { useAnnouncement } from '../common/useAnnouncement';
-import { LandscapeBackdrop, Screen } from '../ui';
+import { LandscapeBackdrop, Screen, useAnnouncement } from '../ui';
 import { FlowHeader } from './FlowHeader';
 
 /** The frame of an untimed step. */

@@ -129,7 +129,9 @@ export function WaveAnimation(props) {
       onLayout={(event) => setSize(event.nativeEvent.layout)}
       style={styles.container}
     >
-      {size && <WaveDrawing width={size.width} height={size.height} {...props} />}
+      {size && (
+        <WaveDrawing width={Math.ceil(size.width)} height={Math.ceil(size.height)} {...props} />
+      )}
     </View>
   );
 }

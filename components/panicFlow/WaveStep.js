@@ -7,7 +7,6 @@ import { usePreferences, useProfile } from '../../stores/recordHooks';
 import { useWhyVideo } from '../../stores/whyVideo/useWhyVideo';
 import { ExerciseHeading } from '../common/ExerciseHeading';
 import { TimerControls } from '../common/TimerControls';
-import { useAnnouncement } from '../common/useAnnouncement';
 import { useTimer } from '../common/useTimer';
 import {
   Button,
@@ -17,6 +16,7 @@ import {
   LandscapeBackdrop,
   Screen,
   SPACING,
+  useAnnouncement,
   useAppearance,
 } from '../ui';
 import { FlowHeader } from './FlowHeader';
@@ -42,6 +42,7 @@ export function WaveStep({ flow, actions }) {
   const countdown = useTimer(flow.timer, actions.completeStep);
   const guidance = useWaveGuidance(countdown);
   const ratingHint = hasPressedNext && !canCompleteStep(flow) ? t('wave.ratingNeeded') : null;
+  useAnnouncement(t('wave.title'));
   useAnnouncement(ratingHint ?? guidance);
 
   function handleNext() {

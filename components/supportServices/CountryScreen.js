@@ -18,13 +18,15 @@ import {
 
 function searchCountries(t, query) {
   const searchText = normalizeSearchText(query);
+  // Hermes creates a native collator for each call of localeCompare.
+  const collator = new Intl.Collator();
   return REGION_CODES.map((regionCode) => ({
     regionCode,
     name: t(`countries.${regionCode}`),
     aliases: t(`countryAliases.${regionCode}`, { defaultValue: '' }),
   }))
     .filter(({ name, aliases }) => normalizeSearchText(`${name} ${aliases}`).includes(searchText))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => collator.compare(first.name, second.name));
 }
 
 export function CountryScreen({ navigation }) {

@@ -17,6 +17,7 @@ import {
   IconButton,
   ListRow,
   ListSection,
+  LiveText,
   Row,
   Screen,
   SegmentedControl,
@@ -24,6 +25,7 @@ import {
   StackHeader,
   Text,
   TextField,
+  useAnnouncement,
 } from '../ui';
 import { PaceChart } from './PaceChart';
 import { useEntryForm } from './useEntryForm';
@@ -53,9 +55,9 @@ function PhaseStepper({ name, durationSec, onChange }) {
         isDisabled={durationSec <= minValue}
         onPress={() => onChange({ [name]: durationSec - 1 })}
       />
-      <Text variant="bodyStrong" isCentered aria-live="polite" style={styles.duration}>
+      <LiveText variant="bodyStrong" isCentered style={styles.duration}>
         {t('seconds', { count: durationSec })}
-      </Text>
+      </LiveText>
       <IconButton
         icon="plus"
         label={t('longer', { label })}
@@ -70,6 +72,8 @@ function PhaseStepper({ name, durationSec, onChange }) {
 function PaceCard({ pace, onChange }) {
   const { t } = useTranslation('tools', { keyPrefix: 'breathingPatterns' });
   const warning = findPaceWarning(pace);
+  const advice = warning && t(`advice.${warning}`);
+  useAnnouncement(advice);
   return (
     <Card style={styles.paceCard}>
       <PaceChart pace={pace} />
@@ -81,9 +85,9 @@ function PaceCard({ pace, onChange }) {
           <PhaseStepper key={name} name={name} durationSec={pace[name]} onChange={onChange} />
         ))}
       </ListSection>
-      {warning && (
-        <Text variant="captionStrong" color="accentText" aria-live="polite">
-          {t(`advice.${warning}`)}
+      {advice && (
+        <Text variant="captionStrong" color="accentText">
+          {advice}
         </Text>
       )}
       <Text variant="caption" color="textSecondary">

@@ -1,7 +1,6 @@
 import { MAX_NOTE_LENGTH } from '@leeward/domain/limits';
 import { useTranslation } from 'react-i18next';
 import { SuggestionList } from '../common/SuggestionList';
-import { useAnnouncement } from '../common/useAnnouncement';
 import {
   Button,
   Card,
@@ -14,6 +13,7 @@ import {
   StepProgress,
   Text,
   TextField,
+  useAnnouncement,
   useIsTallWindow,
 } from '../ui';
 import { Answer } from './answers';

@@ -14,7 +14,8 @@ const COLOR_PAIRS = [
 export function Avatar({ name, size = 44 }) {
   const { colors } = useAppearance();
   const [initial] = name ?? '';
-  const { surface, content } = COLOR_PAIRS[(initial?.codePointAt(0) ?? 0) % COLOR_PAIRS.length];
+  const nameHash = initial ? initial.codePointAt(0) + name.length : 0;
+  const { surface, content } = COLOR_PAIRS[nameHash % COLOR_PAIRS.length];
   return (
     <View
       aria-hidden

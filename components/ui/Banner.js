@@ -5,6 +5,7 @@ import { Row } from './layout';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const VARIANT_COLORS = {
   neutral: { surface: 'surfaceSecondary', content: 'text' },
@@ -13,15 +14,24 @@ const VARIANT_COLORS = {
   danger: { surface: 'dangerSurface', content: 'danger' },
 };
 
-/** A short notice. `action` is an optional `{ label, onPress }`. */
-export function Banner({ message, variant = 'neutral', icon, action }) {
+/**
+ * A short notice. `action` is an optional `{ label, onPress }`. With `isAnnounced`, screen readers
+ * speak it as it appears.
+ */
+export function Banner({
+  message,
+  variant = 'neutral',
+  icon,
+  action,
+  isAnnounced = variant === 'danger',
+}) {
   const { colors } = useAppearance();
   const { surface, content } = VARIANT_COLORS[variant];
+  useAnnouncement(isAnnounced ? message : null);
   return (
     <Row
       gap="md"
       role={variant === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[surface] }]}
     >
       {icon && <Icon name={icon} size={18} color={content} />}

@@ -2,11 +2,32 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { OverlayAppearance } from './AppearanceProvider';
 import { Landscape } from './landscape/Landscape';
 import { SPACING } from './theme';
+
+function Footer({ onHeightChange, children }) {
+  const { colors } = useAppearance();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      // The keyboard lifts the footer over the content, which must not show through it.
+      style={[styles.footer, isKeyboardVisible && { backgroundColor: colors.background }]}
+    >
+      {children}
+    </KeyboardStickyView>
+  );
+}
 
 /**
  * The frame of a screen: safe areas, a fixed `header`, scrolling content, and a `footer` that stays
@@ -43,15 +64,7 @@ export function Screen({
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
-      {footer && (
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={styles.footer}
-        >
-          {footer}
-        </KeyboardStickyView>
-      )}
+      {footer && <Footer onHeightChange={setFooterHeight}>{footer}</Footer>}
     </View>
   );
 }

@@ -3,19 +3,19 @@ import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
-import { SheetVisibilityContext } from './SheetHost';
+import { ScreenVisibilityContext } from './SheetHost';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 
 /**
  * A bottom sheet. Its content mounts on each opening, in a portal that updates one render late, so
- * the state of a text field belongs in a component inside the sheet. With `isForm`, a swipe or a
- * tap outside does not discard what the user typed.
+ * the state of a text field belongs in a component inside the sheet. Such a sheet needs `isForm`,
+ * which keeps it above the keyboard and open after a swipe or a tap outside.
  */
 export function Sheet({ isOpen, ...props }) {
   const navigation = use(NavigationContext);
   const isScreenFocused = useIsFocused();
-  const isScreenVisible = use(SheetVisibilityContext);
+  const isScreenVisible = use(ScreenVisibilityContext);
   // A sheet must not cover a screen that opens above its own, such as Panic Flow from a widget.
   if (!isOpen || !isScreenFocused || !isScreenVisible) return null;
   return (

@@ -3,7 +3,7 @@ import { createContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const SheetCountContext = createContext(null);
-export const SheetVisibilityContext = createContext(true);
+export const ScreenVisibilityContext = createContext(true);
 
 /** Draws open sheets above `children`, which screen readers skip while a sheet is open. */
 export function SheetHost({ children }) {
@@ -11,7 +11,8 @@ export function SheetHost({ children }) {
   return (
     <SheetCountContext value={setSheetCount}>
       <PortalProvider shouldAddRootHost={false}>
-        <View aria-hidden={sheetCount > 0} style={styles.content}>
+        {/* If this view were flattened, each change of aria-hidden would reattach every screen. */}
+        <View collapsable={false} aria-hidden={sheetCount > 0} style={styles.content}>
           {children}
         </View>
         <PortalHost name="root" />

@@ -1,112 +1,60 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { use, useCallback, useEffect } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../contexts/ServicesContext';
 import { IconButton } from './Button';
 import { Column, Row } from './layout';
+import { DismissibleFrame, FormFrame } from './sheetFrames';
 import { SheetCountContext } from './SheetHost';
 import { Text } from './Text';
-import { RADIUS, SPACING } from './theme';
+import { SPACING } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 import { useBackButton } from './useBackButton';
-import { useStyles } from './useStyles';
-
-// The library's own background and handle announce themselves as adjustable controls.
-function SheetBackground({ style }) {
-  const styles = useStyles(buildStyles);
-  return <View style={[style, styles.background]} />;
-}
-
-function SheetHandle() {
-  const styles = useStyles(buildStyles);
-  return <View style={styles.handle} />;
-}
 
 export function SheetPanel({ title, isForm = false, onClose, children }) {
   const { t } = useTranslation();
-  const styles = useStyles(buildStyles);
+  const { screenReader } = useServices();
   const insets = useSafeAreaInsets();
   const setSheetCount = use(SheetCountContext);
+  const titleRef = useRef(null);
+  const Frame = isForm ? FormFrame : DismissibleFrame;
   useBackButton(onClose);
+  // A form leaves the focus to its text field.
+  useAnnouncement(isForm ? title : null);
 
   useEffect(() => {
-    if (!isForm) Keyboard.dismiss();
     setSheetCount((count) => count + 1);
     return () => setSheetCount((count) => count - 1);
-  }, [isForm, setSheetCount]);
-
-  const renderBackdrop = useCallback(
-    (props) => (
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <BottomSheetBackdrop
-          {...props}
-          appearsOnIndex={0}
-          disappearsOnIndex={-1}
-          pressBehavior={isForm ? 'none' : 'close'}
-        />
-      </View>
-    ),
-    [isForm],
-  );
+  }, [setSheetCount]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    // A flattened view would not receive VoiceOver's escape gesture.
+    <View
+      collapsable={false}
       role="dialog"
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      <Column isFlexible>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          topInset={insets.top + SPACING.sm}
-          enablePanDownToClose={!isForm}
-          backdropComponent={renderBackdrop}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Column
-              gap="md"
-              style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-            >
-              <Row justify="space-between">
-                <Text variant="heading" role="heading">
-                  {title}
-                </Text>
-                <IconButton icon="x" label={t('close')} onPress={onClose} />
-              </Row>
-              {children}
-            </Column>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </Column>
-    </KeyboardAvoidingView>
+      <Frame
+        topInset={insets.top + SPACING.sm}
+        onOpen={() => screenReader.focusElement(titleRef.current)}
+        onClose={onClose}
+      >
+        <Column gap="md" style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+          <Row justify="space-between">
+            <Text ref={titleRef} accessible variant="heading" role="heading">
+              {title}
+            </Text>
+            <IconButton icon="x" label={t('close')} onPress={onClose} />
+          </Row>
+          {children}
+        </Column>
+      </Frame>
+    </View>
   );
 }
 
-const buildStyles = (colors) => ({
-  background: {
-    borderTopLeftRadius: RADIUS.illustratedCard,
-    borderTopRightRadius: RADIUS.illustratedCard,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-    pointerEvents: 'none',
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginVertical: SPACING.sm,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.border,
-  },
-  content: { paddingHorizontal: SPACING.screen },
-});
+const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.screen } });

@@ -1,4 +1,4 @@
-import { Switch as NativeSwitch } from 'react-native';
+import { StyleSheet, Switch as NativeSwitch } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { LIGHT_COLORS } from './theme';
 
@@ -6,13 +6,18 @@ export function Switch({ label, isOn, isDisabled, onChange }) {
   const { colors } = useAppearance();
   return (
     <NativeSwitch
-      aria-label={label}
+      // Unlike View, the native switch ignores aria-label.
+      accessibilityLabel={label}
       value={isOn}
       disabled={isDisabled}
       onValueChange={onChange}
       trackColor={{ false: colors.textSecondary, true: colors.success }}
       thumbColor={LIGHT_COLORS.surface}
       activeThumbColor={LIGHT_COLORS.surface}
+      style={styles.control}
     />
   );
 }
+
+// On iOS the switch aligns itself to the top of its row.
+const styles = StyleSheet.create({ control: { alignSelf: 'center' } });

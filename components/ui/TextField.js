@@ -6,12 +6,14 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from './theme';
 import { FONTS } from './typography';
+import { useAnnouncement } from './useAnnouncement';
 import { useStyles } from './useStyles';
 
 export function InlineError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row role="alert" aria-live="polite">
+    <Row role="alert">
       <Icon name="alert-circle" size={16} color="danger" />
       <Text variant="caption" color="danger">
         {message}

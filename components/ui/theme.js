@@ -78,6 +78,7 @@ export const LANDSCAPE_PALETTES = {
   },
 };
 
+export const BACKDROP_COLOR = 'rgba(0, 0, 0, 0.5)';
 export const SPHERE_GRADIENT_COLORS = ['#FFF8E8', '#EBD5A4'];
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, screen: 22 };

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../common/useAnnouncement';
-import { EmptyState, Screen, StackHeader } from '../ui';
+import { EmptyState, Screen, StackHeader, useAnnouncement } from '../ui';
 import { FAILURE_DRAWINGS } from './drawings';
 
 /** `failure` is a key of FAILURE_DRAWINGS, and `children` are the buttons. */

@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAnnouncement } from '../common/useAnnouncement';
 import { useTimer } from '../common/useTimer';
-import { RADIUS, Row, SPACING, Text, useStyles } from '../ui';
+import { RADIUS, Row, SPACING, Text, useAnnouncement, useStyles } from '../ui';
 
 const COUNTDOWN_DURATION_MS = 3 * SECOND_MS;
 

@@ -25,13 +25,5 @@ export function createFakeToneService() {
 
 export function createFakeScreenReaderService() {
   const announcements = [];
-  let isEnabled = false;
-  return {
-    announcements,
-    isEnabled: async () => isEnabled,
-    announceText: (text) => announcements.push(text),
-    setEnabled(value) {
-      isEnabled = value;
-    },
-  };
+  return { announcements, announceText: (text) => announcements.push(text), focusElement() {} };
 }

@@ -1,6 +1,8 @@
+import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { createSpeechService } from '../../services/speech';
 
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
 jest.mock('expo-speech', () => ({
   maxSpeechInputLength: 20,
   speak: jest.fn(),
@@ -28,6 +30,12 @@ describe('the speech service', () => {
     await createSpeechService().speak({ ...request, voiceId });
 
     expect(Speech.speak.mock.calls[0][1]).toMatchObject(expected);
+  });
+
+  it('overrides the silent switch', async () => {
+    await createSpeechService().speak(request);
+
+    expect(setAudioModeAsync.mock.calls).toMatchObject([[{ playsInSilentMode: true }]]);
   });
 
   it('splits text that exceeds maxSpeechInputLength between words', async () => {

@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Overline, Screen, SPACING, Text, useIsTallWindow } from '../../ui';
-import { useAnnouncement } from '../useAnnouncement';
+import {
+  Column,
+  Overline,
+  Screen,
+  SPACING,
+  Text,
+  useAnnouncement,
+  useIsTallWindow,
+} from '../../ui';
 
 /** A Screen headed by `question`, a key of the onboarding namespace. `overline` replaces its own. */
 export function AnswerScreen({ question, overline, children, ...screenProps }) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useLocalDate } from '../../../stores/deviceHooks';
 import { useProfile, useRecordActions, useRecords } from '../../../stores/recordHooks';
-import { Card, Chip, Row, Text, useAppearance } from '../../ui';
+import { Card, Chip, LiveText, Row, useAppearance } from '../../ui';
 import { SectionHeading } from '../SectionHeading';
 
 function useDailyQuote() {
@@ -46,9 +46,7 @@ export function DailyQuote() {
         }}
       />
       <Card color={isDark ? 'surface' : 'accentSurface'}>
-        <Text variant="heading" aria-live="polite">
-          {t('quotes.quoted', { text: quote.text })}
-        </Text>
+        <LiveText variant="heading">{t('quotes.quoted', { text: quote.text })}</LiveText>
         <Row isWrapping>
           <Chip
             icon="bookmark"

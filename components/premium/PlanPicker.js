@@ -2,18 +2,7 @@ import { calculateYearlySavingPercent, getPlan } from '@leeward/domain/billing';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StatusCard } from '../common/StatusCard';
-import {
-  Button,
-  Card,
-  Column,
-  DRAWINGS,
-  Icon,
-  Row,
-  Skeleton,
-  SPACING,
-  Text,
-  useAppearance,
-} from '../ui';
+import { Card, Column, DRAWINGS, Icon, Row, Skeleton, SPACING, Text, useAppearance } from '../ui';
 
 const PLAN_CARD_HEIGHT = 72;
 
@@ -63,14 +52,11 @@ export function PlanPicker({ query, selectedProduct, onSelect }) {
   if (query.isPending) return <Skeleton heights={[PLAN_CARD_HEIGHT, PLAN_CARD_HEIGHT]} />;
   if (!query.data) {
     return (
-      <Column gap="md">
-        <StatusCard
-          drawing={DRAWINGS.cloud}
-          title={t('paywall.plansFailed')}
-          message={t('errors.store_unavailable')}
-        />
-        <Button label={t('common:retry')} onPress={() => query.refetch()} />
-      </Column>
+      <StatusCard
+        drawing={DRAWINGS.cloud}
+        title={t('paywall.plansFailed')}
+        message={t('errors.store_unavailable')}
+      />
     );
   }
 

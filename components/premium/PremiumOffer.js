@@ -1,34 +1,51 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useProducts } from '../../stores/premium/billingHooks';
-import { Column, Screen, SPACING, Text, useIsTallWindow } from '../ui';
+import { Button, Column, Screen, SPACING, Text, useIsTallWindow } from '../ui';
 import { BenefitList } from './BenefitList';
 import { CheckoutNotice } from './CheckoutNotice';
 import { PaywallHeader } from './PaywallHeader';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseButton } from './PurchaseButton';
+import { SuspensionBanner } from './SuspensionBanner';
+import { useIsTextEnlarged } from './useIsTextEnlarged';
 
-const MAX_REGULAR_FONT_SCALE = 1.3;
-
-export function PremiumOffer({ feature, checkout, productId, onSelectProduct }) {
+function RenewalTerms() {
   const { t } = useTranslation('premium');
   const { billing } = useServices();
-  const { fontScale } = useWindowDimensions();
-  // In the compact layout, the title and the links scroll with the content.
-  const isCompact = !useIsTallWindow() || fontScale > MAX_REGULAR_FONT_SCALE;
+  return (
+    <Column gap="xs">
+      <Text variant="captionStrong" isCentered>
+        {t('paywall.alwaysFree')}
+      </Text>
+      <Text variant="caption" color="textSecondary" isCentered>
+        {t('paywall.renewalTerms', { store: t(`stores.${billing.store}`) })}
+      </Text>
+    </Column>
+  );
+}
+
+/** The title and links scroll with the content on a small phone. With enlarged text, so do the actions. */
+export function PremiumOffer({ feature, checkout, productId, onSelectProduct }) {
+  const { t } = useTranslation('premium');
+  const isTextEnlarged = useIsTextEnlarged();
+  const isCompact = !useIsTallWindow() || isTextEnlarged;
   const productsQuery = useProducts();
   const products = productsQuery.data ?? [];
   const product = products.find((candidate) => candidate.productId === productId) ?? products[0];
 
   const title = t(`features.${feature}.title`);
   const links = <PaywallLinks checkout={checkout} />;
-  const footer = (
+  const actions = (
     <>
       <CheckoutNotice checkout={checkout} />
       <Column>
         {product && <PurchaseButton product={product} checkout={checkout} />}
+        {productsQuery.isLoadingError && (
+          <Button label={t('common:retry')} onPress={() => productsQuery.refetch()} />
+        )}
         {!isCompact && links}
       </Column>
     </>
@@ -37,7 +54,7 @@ export function PremiumOffer({ feature, checkout, productId, onSelectProduct }) 
     <Screen
       hasTopInset={false}
       header={<PaywallHeader title={isCompact ? null : title} />}
-      footer={footer}
+      footer={!isTextEnlarged && actions}
       contentStyle={styles.content}
     >
       {isCompact && (
@@ -45,16 +62,11 @@ export function PremiumOffer({ feature, checkout, productId, onSelectProduct }) 
           {title}
         </Text>
       )}
+      <SuspensionBanner />
       <BenefitList feature={feature} />
       <PlanPicker query={productsQuery} selectedProduct={product} onSelect={onSelectProduct} />
-      <Column gap="xs">
-        <Text variant="captionStrong" isCentered>
-          {t('paywall.alwaysFree')}
-        </Text>
-        <Text variant="caption" color="textSecondary" isCentered>
-          {t('paywall.renewalTerms', { store: t(`stores.${billing.store}`) })}
-        </Text>
-      </Column>
+      <RenewalTerms />
+      {isTextEnlarged && actions}
       {isCompact && links}
     </Screen>
   );

@@ -19,6 +19,7 @@ import {
 import { BenefitList } from './BenefitList';
 import { CheckoutNotice } from './CheckoutNotice';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
+import { useIsTextEnlarged } from './useIsTextEnlarged';
 import { usePhaseText } from './usePhaseText';
 import { useRestoreHandler } from './useRestoreHandler';
 
@@ -26,7 +27,9 @@ function CurrentPlanCard() {
   const { t } = useTranslation('premium');
   const { isPremium, productId } = useEntitlement();
   const phaseText = usePhaseText();
-  const landscape = { background: isPremium ? 'dawn' : 'shore', horizonRatio: 0.86 };
+  // Enlarged text reaches the bright band above the horizon.
+  const isDimmed = useIsTextEnlarged();
+  const landscape = { background: isPremium ? 'dawn' : 'shore', horizonRatio: 0.86, isDimmed };
   return (
     <LandscapeCard landscape={landscape} style={styles.planCard}>
       <Overline>{t('subscription.yourPlan')}</Overline>

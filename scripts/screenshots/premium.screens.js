@@ -37,7 +37,7 @@ test('paywall of a guest', async ({ page }) => {
   await openApp(page, { records: { profiles: [buildProfile()] } });
   await controlStore(page, 'setReachable', false);
   await navigateTo(page, 'Paywall', { feature: 'stats' });
-  await captureWithText(page, 'paywall-store-unreachable', 'We couldn’t load the plans');
+  await captureWithText(page, 'paywall-store-unreachable', 'Plans didn’t load');
 
   const reachability = await page.evaluateHandle(() => {
     const deferred = Promise.withResolvers();
@@ -77,6 +77,9 @@ test('subscription', async ({ page }) => {
 
   await controlStore(page, 'setSubscription', { status: 'on_hold' });
   await captureWithText(page, 'subscription-payment-problem', 'Your last payment');
+  await pressButton(page, 'See Premium');
+  await captureWithText(page, 'paywall-payment-problem', 'Subscribe monthly');
+  await pressButton(page, 'Manage');
 
   await controlStore(page, 'setPremium', true);
   await pressButton(page, /^Restore purchases/);

@@ -148,7 +148,7 @@ describe('a Google Play plan change', () => {
     assert.equal(await readTier(user), 'free');
   });
 
-  it('makes the replaced token worthless when that arrives later', async () => {
+  it('grants nothing for a replaced token that arrives later', async () => {
     await redeemReplacement('replaced-token');
 
     const { response } = await createSubscriber({ token: 'replaced-token' });

@@ -14,7 +14,7 @@ function renderPaywall({ feature, ...options } = {}) {
 
 /** Opens the paywall after `arrangeStore(billing)` has prepared the fake store. */
 async function renderPaywallAfter(arrangeStore, options) {
-  const app = await renderBillingApp({ ...options });
+  const app = await renderBillingApp(options);
   await runAction(() => arrangeStore(app.billing));
   await runAction(() => app.navigationRef.navigate('Paywall'));
   await advanceTime(1);
@@ -57,6 +57,12 @@ describe('the paywall', () => {
     await renderPaywallAfter((billing) => billing.setPremium(false));
 
     expect(screen.getByRole('button', { name: 'Subscribe monthly' })).toBeOnTheScreen();
+  });
+
+  it('points to a subscription whose payment failed', async () => {
+    await renderPaywallAfter((billing) => billing.setSubscription({ status: 'on_hold' }));
+
+    expect(screen.getByText(/^Your last payment didn’t go through/)).toBeOnTheScreen();
   });
 
   it('loads the plans on a retry after the store was unreachable', async () => {

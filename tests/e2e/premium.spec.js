@@ -1,6 +1,6 @@
+import { addMilliseconds, DAY_MS, getLocalDate } from '@leeward/domain/localDate';
 import { expect, test } from '@playwright/test';
-import { buildSampleHistory } from '../../dev/sampleHistory.js';
-import { buildProfile } from '../../domain/tests/recordBuilders.js';
+import { buildFlowSession, buildProfile } from '../../domain/tests/recordBuilders.js';
 import { openSignedInApp, signIn } from './support/account.js';
 import {
   blockEntitlementRequests,
@@ -10,17 +10,26 @@ import {
 } from './support/billing.js';
 import { navigateTo, openApp, pressButton } from './support/preview.js';
 
-const records = buildSampleHistory({ now: new Date().toISOString(), dayCount: 30 });
+// One flow a day for 12 days, of which the free range covers 7.
+const flowSessions = Array.from({ length: 12 }, (_, ageInDays) => {
+  const startedAt = addMilliseconds(new Date().toISOString(), -ageInDays * DAY_MS);
+  return buildFlowSession({
+    startedAt,
+    endedAt: startedAt,
+    localDate: getLocalDate(startedAt),
+    outcome: 'better',
+  });
+});
 
 const getMonthRange = (page) => page.getByRole('radio', { name: '30 days' });
-const getMonthReport = (page) => page.getByRole('heading', { name: /flows in the last 30 days/ });
+const getMonthReport = (page) => page.getByRole('heading', { name: 'Better after 12 of 12 flows' });
 
 async function readServerEntitlement(account) {
   return (await account.sendRequest('GET', '/v1/entitlement')).entitlement;
 }
 
 async function subscribeFromStats(page) {
-  const account = await openSignedInApp(page, { records });
+  const account = await openSignedInApp(page, { records: { flowSessions } });
   await navigateTo(page, 'Stats');
   await getMonthRange(page).click();
   await pressButton(page, TRIAL_LABEL);

@@ -7,7 +7,7 @@ import { buildApiError } from './testServices';
  * A stub of the entitlement routes that accepts the fake store's receipts. A test can change its
  * fields: `isDown` fails every request, and `refusalCode` a receipt without allowTransfer.
  */
-export function createEntitlementServer(overrides) {
+function createEntitlementServer(overrides) {
   const server = {
     entitlement: FREE_ENTITLEMENT,
     configuredStores: ['apple'],
@@ -42,7 +42,7 @@ export function createEntitlementServer(overrides) {
 }
 
 /** Renders a signed-in app at `route`. `server` overrides fields of the entitlement stub. */
-export async function renderBillingApp({ server: overrides, handlers, ...options }) {
+export async function renderBillingApp({ server: overrides, handlers, ...options } = {}) {
   const server = createEntitlementServer(overrides);
   const app = await renderSignedInApp({
     handlers: { ...server.handlers, ...handlers },

@@ -5,14 +5,14 @@ CREATE TABLE entitlements (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   tier text NOT NULL CHECK (tier IN ('free', 'premium')),
-  product_id text,
+  product_id text NOT NULL,
   expires_at timestamptz NOT NULL,
   in_trial boolean NOT NULL DEFAULT false,
-  store text CHECK (store IN ('apple', 'google')),
+  store text NOT NULL CHECK (store IN ('apple', 'google')),
   -- Apple's originalTransactionId or Google's purchase token.
-  subscription_id text,
+  subscription_id text NOT NULL,
   is_sandbox boolean NOT NULL DEFAULT false,
-  status text CHECK (
+  status text NOT NULL CHECK (
     status IN ('active', 'grace', 'pending', 'on_hold', 'paused', 'expired', 'refunded')
   ),
   renewal_product_id text,
@@ -20,7 +20,7 @@ CREATE TABLE entitlements (
   replaced_subscription_id text,
   -- The account that made the latest purchase. It differs from user_id after a transfer.
   purchaser_id uuid REFERENCES users ON DELETE SET NULL,
-  checked_at timestamptz,
+  checked_at timestamptz NOT NULL,
   next_check_at timestamptz,
   UNIQUE (store, subscription_id)
 );

@@ -18,27 +18,43 @@ export function useIsAppLocked() {
   return useStore(useStores().device.appLockStore, (state) => state.isLocked);
 }
 
+/** Returns `subscribe(listener)` for each minute boundary and each change of app state. */
+function useClockSubscription() {
+  const { appState, clock } = useServices();
+  return useCallback(
+    (listener) => {
+      let timeoutId;
+      function scheduleTick() {
+        const delayMs = MINUTE_MS - (Date.parse(clock.getNow()) % MINUTE_MS);
+        timeoutId = setTimeout(() => {
+          scheduleTick();
+          listener();
+        }, delayMs);
+      }
+      scheduleTick();
+      const unsubscribe = appState.subscribe(listener);
+      return () => {
+        clearTimeout(timeoutId);
+        unsubscribe();
+      };
+    },
+    [appState, clock],
+  );
+}
+
 /** Returns the current instant, refreshed on each minute boundary and on return to the foreground. */
 export function useNow() {
-  const { appState, clock } = useServices();
+  const { clock } = useServices();
+  const subscribe = useClockSubscription();
   const [now, setNow] = useState(clock.getNow);
-
-  useEffect(() => {
-    const refreshNow = () => setNow(clock.getNow());
-    const timeoutId = setTimeout(refreshNow, MINUTE_MS - (Date.parse(now) % MINUTE_MS));
-    const unsubscribe = appState.subscribe(refreshNow);
-    return () => {
-      clearTimeout(timeoutId);
-      unsubscribe();
-    };
-  }, [appState, clock, now]);
-
+  useEffect(() => subscribe(() => setNow(clock.getNow())), [subscribe, clock]);
   return now;
 }
 
-/** Returns today's `YYYY-MM-DD` date, which rolls over at local midnight. */
+/** Returns today's `YYYY-MM-DD` date, and renders again only when that changes. */
 export function useLocalDate() {
-  return getLocalDate(useNow());
+  const { clock } = useServices();
+  return useSyncExternalStore(useClockSubscription(), () => getLocalDate(clock.getNow()));
 }
 
 /** Returns `showToast(message)`, which briefly confirms an action. */

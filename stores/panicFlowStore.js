@@ -3,7 +3,10 @@ import { activeFlowSchema } from '@leeward/domain/records/activitySchemas';
 import { createStore } from 'zustand';
 import { selectPreferences } from './recordStore';
 
-/** Runs the Panic Flow state machine, and saves the session after every event. */
+/**
+ * Runs the Panic Flow state machine. Every event is saved in the small `activeFlow` value. The
+ * history changes only when a flow starts and ends, so its size cannot slow the steps between.
+ */
 export function createPanicFlowStore({
   services: { clock, random },
   device,
@@ -11,9 +14,9 @@ export function createPanicFlowStore({
   valueStore,
 }) {
   function saveFlow(flow) {
-    // The small activeFlow value is written without waiting for the history to load.
-    valueStore.getState().setValue('activeFlow', flow.session.state === 'active' ? flow : null);
-    recordStore.getState().saveRecord('flowSessions', flow.session);
+    const isActive = flow.session.state === 'active';
+    valueStore.getState().setValue('activeFlow', isActive ? flow : null);
+    if (!isActive) recordStore.getState().saveRecord('flowSessions', flow.session);
   }
 
   function abandonExpiredFlow(flow) {
@@ -48,6 +51,12 @@ export function createPanicFlowStore({
       });
       set({ flow });
       saveFlow(flow);
+    },
+
+    /** Adds the session of the active flow to the history. */
+    saveActiveSession() {
+      const session = get().flow?.session;
+      if (session?.state === 'active') recordStore.getState().saveRecord('flowSessions', session);
     },
 
     dispatchEvent(event) {

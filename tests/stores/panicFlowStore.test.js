@@ -13,6 +13,17 @@ async function relaunchDuringWave({ delayMs }) {
   return launchStores(services);
 }
 
+it('leaves the history unchanged when a step ends', async () => {
+  const { panicFlowStore, recordStore } = await launchStores(createTestServices());
+  panicFlowStore.getState().openFlow('app');
+  panicFlowStore.getState().saveActiveSession();
+  const { records } = recordStore.getState();
+
+  panicFlowStore.getState().dispatchEvent({ type: 'complete_step', step: 'breathe' });
+
+  expect(recordStore.getState().records).toBe(records);
+});
+
 describe('a launch after process death', () => {
   it('resumes at the same step within 10 minutes', async () => {
     const { panicFlowStore } = await relaunchDuringWave({ delayMs: 10 * MINUTE_MS });
@@ -24,6 +35,12 @@ describe('a launch after process death', () => {
     const { recordStore } = await relaunchDuringWave({ delayMs: 10 * MINUTE_MS + 1 });
 
     expect(recordStore.getState().records.flowSessions).toMatchObject([{ state: 'abandoned' }]);
+  });
+
+  it('records the steps that an expired session reached', async () => {
+    const { recordStore } = await relaunchDuringWave({ delayMs: 10 * MINUTE_MS + 1 });
+
+    expect(recordStore.getState().records.flowSessions[0].steps).toEqual(['breathe', 'wave']);
   });
 
   it('ignores a stored flow that fails its schema', async () => {

@@ -9,15 +9,8 @@ CREATE TABLE email_codes (
   PRIMARY KEY (email_hash, purpose)
 );
 
-ALTER TABLE sessions
-  ADD COLUMN device_name varchar(80),
-  -- A refreshed token replaces token_hash on its first use, which proves that the phone has it.
-  ADD COLUMN next_token_hash bytea UNIQUE;
-
 -- These name no user. They outlive the account, so that its other phones learn of the deletion.
 CREATE TABLE deleted_account_tokens (
   token_hash bytea PRIMARY KEY,
   expires_at timestamptz NOT NULL
 );
-
-CREATE INDEX ON users (deleted_at) WHERE deleted_at IS NOT NULL;

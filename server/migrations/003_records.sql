@@ -1,8 +1,5 @@
 -- Up Migration
 
--- Writers increment it under the row's lock, so a user's changes commit in sequence order.
-ALTER TABLE users ADD COLUMN last_sequence_number bigint NOT NULL DEFAULT 0;
-
 -- The latest version of each record. An entry whose record has no row is a tombstone.
 CREATE TABLE sync_entries (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

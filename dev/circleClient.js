@@ -40,9 +40,15 @@ export async function openCircleClient(serverUrl, socketOptions) {
   };
 }
 
-/** Opens a Circle socket and authenticates it with `token`. */
+/** Opens a Circle socket and authenticates it with `token`. Rejects if the server closes it. */
 export async function joinCircleClient(serverUrl, token) {
   const client = await openCircleClient(serverUrl);
-  await client.sendFrame({ type: 'join', token });
+  const answer = await Promise.race([
+    client.sendFrame({ type: 'join', token }),
+    client.waitForClose(),
+  ]);
+  if (answer.type !== 'joined') {
+    throw new Error(`expected a joined frame, received ${JSON.stringify(answer)}`);
+  }
   return client;
 }

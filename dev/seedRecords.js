@@ -1,3 +1,4 @@
+import { validateChanges } from '@leeward/server/sync/changeValidation';
 import { syncChanges } from '@leeward/server/sync/service';
 
 /** Stores `records`, a map from a collection to its records, as if a phone of `userId` synced them. */
@@ -10,8 +11,10 @@ export async function seedRecords(
   );
   if (changes.length === 0) return;
 
-  const { rejections } = await syncChanges(services, { userId, cursor: 0, changes });
-  if (rejections.length > 0) {
-    throw new TypeError(`records holds an invalid record: ${JSON.stringify(rejections[0])}`);
+  const { validChanges, rejections } = validateChanges(changes);
+  const result = await syncChanges(services, { userId, cursor: 0, changes: validChanges });
+  const [rejection] = [...rejections, ...result.rejections];
+  if (rejection) {
+    throw new TypeError(`records holds an invalid record: ${JSON.stringify(rejection)}`);
   }
 }

@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import {
   jsonSchemaTransform,
@@ -13,9 +14,11 @@ import { registerAuthentication } from './auth/authentication.js';
 import { registerAuthRoutes } from './auth/routes.js';
 import { registerBillingRoutes } from './billing/routes.js';
 import { registerCircleRoutes } from './circles/routes.js';
+import { WEBSOCKET_OPTIONS } from './circles/socketRoute.js';
 import { registerHealthRoutes } from './health/routes.js';
 import { handleError, handleNotFound } from './http/errors.js';
 import { registerLegalRoutes } from './legal/routes.js';
+import { RequestLogController } from './logger.js';
 import { registerPageAssetRoutes } from './pages/routes.js';
 import { registerPulseRoutes } from './pulse/routes.js';
 import { registerSyncRoutes } from './sync/routes.js';
@@ -34,6 +37,7 @@ const OPENAPI_DOCUMENT = {
 export function buildApp(services) {
   const app = Fastify({
     loggerInstance: services.logger,
+    logController: new RequestLogController(),
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: services.config.TRUSTED_PROXIES,
@@ -50,6 +54,8 @@ export function buildApp(services) {
   registerAuthentication(app, services);
 
   app.register(rateLimit, { global: false });
+  // Outside this plugin's scope, the connection of an upgrade request would never be closed.
+  app.register(websocket, WEBSOCKET_OPTIONS);
   app.register(swagger, { openapi: OPENAPI_DOCUMENT, transform: jsonSchemaTransform });
   app.get('/openapi.json', { config: { isPublic: true } }, async () => app.swagger());
 

@@ -4,6 +4,8 @@ import pg from 'pg';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 
 // Rows use the representations of domain/: `YYYY-MM-DD` dates, ISO 8601 instants and numbers.
@@ -13,10 +15,19 @@ types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
-export function createDatabase({ databaseUrl, poolSize, logger }) {
+export function createDatabase({
+  databaseUrl,
+  poolSize,
+  logger,
+  queryTimeoutMs = QUERY_TIMEOUT_MS,
+}) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // After a failover, the old connections can stay open and never answer.
+    query_timeout: queryTimeoutMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     max: poolSize,
     types,
   });
@@ -31,15 +42,18 @@ export function createDatabase({ databaseUrl, poolSize, logger }) {
 export async function runInTransaction(database, operation) {
   const client = await database.connect();
   try {
-    await client.query('BEGIN');
+    // An instance that loses its network must not keep its row locks.
+    await client.query(
+      `BEGIN; SET LOCAL idle_in_transaction_session_timeout = ${QUERY_TIMEOUT_MS}`,
+    );
     const result = await operation(client);
     await client.query('COMMIT');
+    client.release();
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // Releasing with an error closes the connection, which also ends its transaction.
+    await client.query('ROLLBACK').then(() => client.release(), client.release);
     throw error;
-  } finally {
-    client.release();
   }
 }
 

@@ -11,7 +11,6 @@ export const LISTENER_RECONNECTED_TOPIC = 'listener_reconnected';
 
 const CHANNEL = 'leeward_events';
 const RECONNECT_DELAY_MS = 500;
-const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Delivers events to the subscribers of every instance, through PostgreSQL's LISTEN and NOTIFY. */
 export function createEventBus({ database, logger }) {
@@ -29,12 +28,7 @@ export function createEventBus({ database, logger }) {
   }
 
   async function startListening() {
-    client = new pg.Client({
-      ...database.options,
-      application_name: CHANNEL,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    });
+    client = new pg.Client({ ...database.options, application_name: CHANNEL });
     client.on('notification', handleNotification);
     client.on('error', logListenerError);
     // "end" also follows a failed connection attempt.
@@ -45,8 +39,15 @@ export function createEventBus({ database, logger }) {
     await client.query(`LISTEN ${CHANNEL}`);
   }
 
-  function reconnectListener() {
-    startListening().then(() => emitter.emit(LISTENER_RECONNECTED_TOPIC), logListenerError);
+  async function reconnectListener() {
+    try {
+      await startListening();
+      emitter.emit(LISTENER_RECONNECTED_TOPIC);
+    } catch (error) {
+      logListenerError(error);
+      // A LISTEN that timed out leaves its connection open.
+      await client.end();
+    }
   }
 
   return {

@@ -19,7 +19,7 @@ export function createServices(config) {
     database,
     clock: { getNow: () => new Date().toISOString() },
     mailer: createMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM }),
-    eventBus: createEventBus({ config, database, logger }),
+    eventBus: createEventBus({ database, logger }),
     modelClient: createModelClient(config),
     receiptVerifiers: createReceiptVerifiers(config),
   };

@@ -6,7 +6,7 @@ import { aiConfigSchema } from '../src/ai/config.js';
 import { buildReplyCompletion, createAiTestServer, createAiUser } from './support/aiServer.js';
 import { createTestServer } from './support/testServer.js';
 
-const server = await createAiTestServer({ AI_TIMEOUT_MS: '2000' });
+const server = await createAiTestServer({ environment: { AI_TIMEOUT_MS: '2000' } });
 const unconfiguredServer = await createTestServer();
 const { model } = server;
 

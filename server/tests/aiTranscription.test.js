@@ -4,20 +4,11 @@ import { createAiTestServer, createAiUser } from './support/aiServer.js';
 
 const server = await createAiTestServer();
 
-// The stand-in model server returns the content of the file as its transcript.
-async function uploadRecording(user, content, { aiConsent = true } = {}) {
-  const form = new FormData();
-  form.append('aiConsent', String(aiConsent));
-  form.append('audio', new File([content], 'recording.m4a', { type: 'audio/mp4' }));
-  const response = await user.sendRequest('POST', '/v1/ai/transcriptions', form);
-  return response.json();
-}
-
 describe('transcription', () => {
   it('returns the speech without sound annotations', async () => {
     const user = await createAiUser(server);
 
-    const { text } = await uploadRecording(user, ' I feel shaky [BLANK_AUDIO]');
+    const { text } = await user.uploadRecording(' I feel shaky [BLANK_AUDIO]');
 
     assert.equal(text, 'I feel shaky');
   });
@@ -32,7 +23,7 @@ describe('transcription', () => {
     it(`returns ${expectedCode} for ${description}`, async () => {
       const user = await createAiUser(server);
 
-      const { code } = await uploadRecording(user, content);
+      const { code } = await user.uploadRecording(content);
 
       assert.equal(code, expectedCode);
     });
@@ -41,7 +32,7 @@ describe('transcription', () => {
   it('refuses a phone that has withdrawn consent', async () => {
     const user = await createAiUser(server);
 
-    const { code } = await uploadRecording(user, 'Hello', { aiConsent: false });
+    const { code } = await user.uploadRecording('Hello', { aiConsent: false });
 
     assert.equal(code, 'ai_consent_required');
   });
@@ -49,7 +40,7 @@ describe('transcription', () => {
   it('charges one message for a transcription and its reply', async () => {
     const user = await createAiUser(server);
 
-    const { text } = await uploadRecording(user, 'Hello');
+    const { text } = await user.uploadRecording('Hello');
     await user.sendMessage({ text, viaVoice: true });
 
     assert.equal(await user.getRemainingCount(), 9);
@@ -57,9 +48,9 @@ describe('transcription', () => {
 
   it('limits a free user to 30 recordings a day', async () => {
     const user = await createAiUser(server);
-    await Promise.all(Array.from({ length: 30 }, () => uploadRecording(user, 'Hello')));
+    await Promise.all(Array.from({ length: 30 }, () => user.uploadRecording('Hello')));
 
-    const { code } = await uploadRecording(user, 'Hello');
+    const { code } = await user.uploadRecording('Hello');
 
     assert.equal(code, 'rate_limited');
   });

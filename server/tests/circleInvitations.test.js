@@ -55,6 +55,14 @@ describe('POST /v1/circles', () => {
 
     assert.equal((await requestCircleCreation(user)).json().code, 'circle_limit');
   });
+
+  it('creates 20 Circles for 30 concurrent requests', async () => {
+    const user = await createNamedUser(server, 'Sam');
+
+    await Promise.all(Array.from({ length: 30 }, () => requestCircleCreation(user)));
+
+    assert.equal((await fetchCircles(user)).length, 20);
+  });
 });
 
 describe('POST /v1/circles/preview', () => {

@@ -1,4 +1,4 @@
-import { getChangeKey, MAX_PUSHED_CHANGE_COUNT } from '@leeward/domain/sync/protocol';
+import { calculateBatchSize, getChangeKey } from '@leeward/domain/sync/protocol';
 import { calculateClockOffsetMs } from '@leeward/domain/sync/timestamps';
 import { createStore } from 'zustand';
 import { applyServerChanges, listUnsyncedChanges, markAllEntriesDirty } from './syncEntries';
@@ -74,7 +74,7 @@ export function createSyncStore({
     const changes = listPendingChanges();
     let response;
     do {
-      response = await exchangeChanges(changes.splice(0, MAX_PUSHED_CHANGE_COUNT));
+      response = await exchangeChanges(changes.splice(0, calculateBatchSize(changes)));
     } while (changes.length > 0 || response.hasMore);
     await session.refreshTokenIfDue(response.serverTime);
   }

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 export const MAX_PUSHED_CHANGE_COUNT = 200;
 export const MAX_PULLED_CHANGE_COUNT = 1000;
+export const MAX_SYNC_BODY_BYTES = 1024 * 1024;
+// A UTF-16 code unit takes at most 3 bytes of UTF-8. The rest is for the JSON around the changes.
+const MAX_BATCH_JSON_LENGTH = MAX_SYNC_BODY_BYTES / 4;
 
 const changeKeySchema = z.object({ collection: z.string().max(40), id: z.string().max(80) });
 
@@ -31,6 +34,17 @@ export const syncResponseSchema = z.object({
 
 export function getChangeKey({ collection, id }) {
   return `${collection}/${id}`;
+}
+
+/** Returns how many of the first `changes` fit in one request. */
+export function calculateBatchSize(changes) {
+  const candidates = changes.slice(0, MAX_PUSHED_CHANGE_COUNT);
+  let jsonLength = 0;
+  for (const [index, change] of candidates.entries()) {
+    jsonLength += JSON.stringify(change).length;
+    if (index > 0 && jsonLength > MAX_BATCH_JSON_LENGTH) return index;
+  }
+  return candidates.length;
 }
 
 /** Returns a Map from each collection to its entries `{ id, record, updatedAt }`. */

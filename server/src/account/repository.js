@@ -11,6 +11,11 @@ export async function findUserIdByEmail(database, email) {
   return rows[0]?.id ?? null;
 }
 
+/** Locks the user's row until the transaction of `client` ends. */
+export async function lockUser(client, userId) {
+  await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+}
+
 /** Clears the address and turns each of the user's tokens into a deleted account's token. */
 export async function markUserDeleted(database, { userId, now, tokensExpireAt }) {
   await database.query(

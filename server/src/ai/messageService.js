@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { MAX_AI_HISTORY_MESSAGE_COUNT } from '@leeward/domain/aiChat';
 import { HOUR_MS } from '@leeward/domain/localDate';
 import { classifyMessageRisk, isCrisisRisk } from '@leeward/domain/messageRisk';
+import { lockUser } from '../account/repository.js';
 import { runInTransaction } from '../database.js';
 import { HttpError } from '../http/errors.js';
 import { enforceRateLimit } from '../http/rateLimit.js';
-import { lockUser } from '../sync/repository.js';
 import { loadContext } from './contextService.js';
 import {
   findExchange,

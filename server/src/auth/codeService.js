@@ -12,7 +12,7 @@ const CODE_REQUEST_LIMITS = [
   { name: 'daily_code_request', maxAttemptCount: 20, windowMs: DAY_MS },
 ];
 
-// An unkeyed hash of six digits could be reversed by trying all of them.
+// An unkeyed hash of six digits, or of an email address, could be reversed by trying candidates.
 function hashWithSecret(config, text) {
   return createHmac('sha256', config.CODE_HASH_SECRET).update(text).digest();
 }
@@ -31,9 +31,8 @@ function buildCodeRow(config, { email, purpose, code }) {
  */
 export async function sendCode(services, { email, purpose }) {
   const { clock, config, database, logger, mailer } = services;
-  for (const limit of CODE_REQUEST_LIMITS) {
-    await enforceRateLimit(services, { limit, subject: email });
-  }
+  const subject = hashWithSecret(config, email).toString('hex');
+  for (const limit of CODE_REQUEST_LIMITS) await enforceRateLimit(services, { limit, subject });
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const expiresAt = addMilliseconds(clock.getNow(), CODE_TTL_MINUTES * MINUTE_MS);

@@ -6,6 +6,7 @@ import {
   INVITE_CODE_TTL_DAYS,
 } from '@leeward/domain/inviteCode';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@leeward/domain/localDate';
+import { lockUser } from '../account/repository.js';
 import { runInTransaction } from '../database.js';
 import { HttpError } from '../http/errors.js';
 import { enforceRateLimit } from '../http/rateLimit.js';
@@ -50,6 +51,8 @@ async function findJoinableCircle(database, { inviteCode, userId, now }) {
 
 /** Adds `userId` to a locked Circle. Resolves to their member_joined message. */
 async function addMember(client, { circleId, userId, role, now }) {
+  // Lock the user's row so that concurrent requests cannot exceed MAX_CIRCLE_COUNT.
+  await lockUser(client, userId);
   const { displayName, circleCount } = await findCircleUser(client, userId);
   if (!displayName) {
     throw new HttpError(409, 'display_name_required', 'the profile must have a displayName');

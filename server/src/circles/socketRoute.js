@@ -1,4 +1,3 @@
-import websocket from '@fastify/websocket';
 import { CIRCLE_SOCKET_PATH } from '@leeward/domain/circleProtocol';
 import { clientFrameSchema, joinFrameSchema } from '@leeward/domain/circleSchemas';
 import { authenticateToken } from '../auth/sessionService.js';
@@ -14,6 +13,12 @@ const SEND_LIMIT = {
   max: 30,
   timeWindow: 10_000,
   keyGenerator: (request) => request.session.userId,
+};
+
+export const WEBSOCKET_OPTIONS = {
+  options: { maxPayload: MAX_FRAME_BYTES },
+  // ws has already begun to close the socket, with the code that names the fault.
+  errorHandler: (error, socket, request) => request.log.info({ err: error }, 'socket failed'),
 };
 
 function parseJson(text) {
@@ -32,11 +37,6 @@ function parseFrame(schema, payload) {
 }
 
 export async function registerSocketRoute(app, { services }) {
-  await app.register(websocket, {
-    options: { maxPayload: MAX_FRAME_BYTES },
-    // ws has already begun to close the socket, with the code that names the fault.
-    errorHandler: (error, socket, request) => request.log.info({ err: error }, 'socket failed'),
-  });
   const broadcaster = createBroadcaster(services);
   const checkSendLimit = app.createRateLimit(SEND_LIMIT);
 

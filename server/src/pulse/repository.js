@@ -1,7 +1,12 @@
+import { MINUTE_MS } from '@leeward/domain/localDate';
+
+// The only query whose duration grows with the number of users.
+const AGGREGATION_TIMEOUT_MS = 10 * MINUTE_MS;
+
 /** Stores the totals of the local dates from `firstDate` to `lastDate` under `lastDate`. */
 export async function upsertPulseStat(database, { firstDate, lastDate }) {
-  await database.query(
-    `WITH activity AS (
+  await database.query({
+    text: `WITH activity AS (
        SELECT user_id, 'checkin' AS kind, NULL AS outcome
        FROM daily_signals WHERE date BETWEEN $1 AND $2
        UNION ALL
@@ -16,8 +21,9 @@ export async function upsertPulseStat(database, { firstDate, lastDate }) {
      ON CONFLICT (date) DO UPDATE SET
        checkins = excluded.checkins, flows_completed = excluded.flows_completed,
        better_pct = excluded.better_pct, contributor_count = excluded.contributor_count`,
-    [firstDate, lastDate],
-  );
+    values: [firstDate, lastDate],
+    query_timeout: AGGREGATION_TIMEOUT_MS,
+  });
 }
 
 export async function findLatestPulseStat(database, { minDate }) {

@@ -91,10 +91,6 @@ export async function deleteRecords(client, { userId, collection, entries }) {
   return rows[0];
 }
 
-export async function lockUser(client, userId) {
-  await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-}
-
 /** Resolves to at most `limit` changes in sequence order, and the cursor that follows them. */
 export async function listChangesAfter(database, { userId, cursor, limit }) {
   const { rows } = await database.query({

@@ -1,10 +1,19 @@
 import compress from '@fastify/compress';
-import { syncRequestSchema, syncResponseSchema } from '@leeward/domain/sync/protocol';
+import {
+  MAX_SYNC_BODY_BYTES,
+  syncRequestSchema,
+  syncResponseSchema,
+} from '@leeward/domain/sync/protocol';
 import { HttpError } from '../http/errors.js';
+import { validateChanges } from './changeValidation.js';
 import { syncChanges } from './service.js';
 
-// A full batch of the largest valid records fits.
-const SYNC_BODY_LIMIT_BYTES = 8 * 1024 * 1024;
+// Parsed JSON can take 20 times the memory of its text. Validating the changes with the body
+// releases it before the request waits for the database.
+const bodySchema = syncRequestSchema.transform(({ cursor, changes }) => ({
+  cursor,
+  ...validateChanges(changes),
+}));
 
 export async function registerSyncRoutes(app, { services }) {
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
@@ -12,16 +21,20 @@ export async function registerSyncRoutes(app, { services }) {
   app.post(
     '/v1/sync',
     {
-      bodyLimit: SYNC_BODY_LIMIT_BYTES,
-      schema: { body: syncRequestSchema, response: { 200: syncResponseSchema } },
+      bodyLimit: MAX_SYNC_BODY_BYTES,
+      schema: { body: bodySchema, response: { 200: syncResponseSchema } },
     },
-    async ({ session: { userId, lastSequenceNumber }, body: { cursor, changes } }) => {
+    async ({
+      session: { userId, lastSequenceNumber },
+      body: { cursor, validChanges, rejections },
+    }) => {
       // This follows a restore of the database from a backup. The phone then pushes everything.
       if (cursor > lastSequenceNumber) {
         const message = `cursor must be at most ${lastSequenceNumber}, received ${cursor}`;
         throw new HttpError(409, 'cursor_invalid', message);
       }
-      return syncChanges(services, { userId, cursor, changes });
+      const result = await syncChanges(services, { userId, cursor, changes: validChanges });
+      return { ...result, rejections: [...rejections, ...result.rejections] };
     },
   );
 }

@@ -4,15 +4,9 @@ import {
   groupByCollection,
   MAX_PULLED_CHANGE_COUNT,
 } from '@leeward/domain/sync/protocol';
+import { lockUser } from '../account/repository.js';
 import { runInTransaction } from '../database.js';
-import { validateChanges } from './changeValidation.js';
-import {
-  deleteRecords,
-  listChangesAfter,
-  listChangesById,
-  lockUser,
-  upsertRecords,
-} from './repository.js';
+import { deleteRecords, listChangesAfter, listChangesById, upsertRecords } from './repository.js';
 
 // SQLSTATE classes 22 and 23: a value that its column's type or constraint refuses.
 const DATA_ERROR_CODE_PATTERN = /^2[23]/;
@@ -57,8 +51,8 @@ async function listWinningChanges(database, { userId, collection, entries }, acc
 
 /** Each batch commits on its own, which is safe because a repeated push changes nothing. */
 async function pushChanges(services, { userId, changes }) {
-  const { validChanges, rejections } = validateChanges(changes);
-  const pendingBatches = buildBatches(userId, validChanges);
+  const pendingBatches = buildBatches(userId, changes);
+  const rejections = [];
   const winningChanges = [];
   let writtenCount = 0;
   let lastSequenceNumber = null;
@@ -87,7 +81,7 @@ async function pushChanges(services, { userId, changes }) {
 }
 
 /**
- * Stores the pushed `changes`, where the later `updatedAt` wins, and returns the changes after
+ * Stores the validated `changes`, where the later `updatedAt` wins, and returns the changes after
  * `cursor`. The result also holds the stored version of each pushed record that did not win.
  */
 export async function syncChanges(services, { userId, cursor, changes }) {

@@ -13,7 +13,7 @@ import { createTestServer, createTestUser } from './testServer.js';
  * Builds the test server over the stand-in model server. `model.requests` lists the chat requests
  * of the current test, and assigning `model.handleCompletion` changes the response.
  */
-export async function createAiTestServer(environment) {
+export async function createAiTestServer({ environment, serviceOverrides } = {}) {
   const model = {};
   const modelServer = await startModelServer({
     handleCompletion(body, reply) {
@@ -29,6 +29,7 @@ export async function createAiTestServer(environment) {
 
   const server = await createTestServer({
     environment: { ...modelServer.environment, ...environment },
+    serviceOverrides,
   });
   return { ...server, model };
 }
@@ -72,6 +73,13 @@ export async function createAiUser(
         aiDataSharing: true,
         ...overrides,
       }),
+    // The stand-in model server returns the content of the file as its transcript.
+    async uploadRecording(content, { aiConsent = true } = {}) {
+      const form = new FormData();
+      form.append('aiConsent', String(aiConsent));
+      form.append('audio', new File([content], 'recording.m4a', { type: 'audio/mp4' }));
+      return (await user.sendRequest('POST', '/v1/ai/transcriptions', form)).json();
+    },
     async getRemainingCount() {
       const { allowance } = await getJson('/v1/ai/status?utcOffsetMinutes=0');
       return allowance.remainingCount;

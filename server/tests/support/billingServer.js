@@ -4,16 +4,16 @@ import path from 'node:path';
 import { after, beforeEach } from 'node:test';
 import Fastify from 'fastify';
 import { billingConfigSchema } from '../../src/billing/config.js';
-import { createReceiptVerifiers } from '../../src/billing/receiptVerifiers.js';
 import { createAppStore } from './appStore.js';
 import { createGooglePlay } from './googlePlay.js';
+import { createLoopbackVerifiers } from './loopbackVerifiers.js';
 import { createTestServer } from './testServer.js';
 
 /**
  * Builds the real app with the real verifiers, whose every request goes to the stand-in stores on
  * loopback. `interceptRequests(hook)` sets a Fastify hook on those stores for one test.
  */
-export async function createBillingServer({ timeoutMs = 30_000 } = {}) {
+export async function createBillingServer({ timeoutMs } = {}) {
   const keyDirectory = mkdtempSync(path.join(tmpdir(), 'leeward-billing-'));
   function writeFile(name, content) {
     const filePath = path.join(keyDirectory, name);
@@ -29,14 +29,13 @@ export async function createBillingServer({ timeoutMs = 30_000 } = {}) {
   storeApp.register(appStore.registerRoutes).register(googlePlay.registerRoutes);
   const storeUrl = await storeApp.listen({ host: '127.0.0.1', port: 0 });
 
-  function fetchImplementation(url, options) {
-    const { host, pathname } = new URL(url);
-    return fetch(`${storeUrl}/${host}${pathname}`, options);
-  }
-  const receiptVerifiers = createReceiptVerifiers(
-    billingConfigSchema.parse({ ...appStore.environment, ...googlePlay.environment }),
-    { fetchImplementation, timeoutMs, isRevocationCheckEnabled: false },
-  );
+  const storeEnvironment = {
+    ...appStore.environment,
+    ...googlePlay.environment,
+    STORE_URL: storeUrl,
+  };
+  const config = billingConfigSchema.parse(storeEnvironment);
+  const receiptVerifiers = createLoopbackVerifiers(config, { storeUrl, timeoutMs });
   const server = await createTestServer({ serviceOverrides: { receiptVerifiers } });
   const { clock, database } = server.services;
   const initialNow = clock.getNow();
@@ -54,7 +53,7 @@ export async function createBillingServer({ timeoutMs = 30_000 } = {}) {
   function interceptRequests(hook) {
     interceptor = hook;
   }
-  return { ...server, appStore, googlePlay, interceptRequests };
+  return { ...server, appStore, googlePlay, storeEnvironment, interceptRequests };
 }
 
 export function redeemReceipt(user, body) {

@@ -1,50 +1,11 @@
-import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { MAX_CIRCLE_MEMBER_COUNT } from '@leeward/domain/circles';
 import { startSession } from '@leeward/server/auth/sessionService';
 import { insertCircle } from '@leeward/server/circles/circleRepository';
 import { createInvitation } from '@leeward/server/circles/invitationService';
 import { insertMember } from '@leeward/server/circles/memberRepository';
 import { runInTransaction } from '@leeward/server/database';
-import { createFakeClock } from '../../../dev/fakes/clock.js';
-import { DEV_ENVIRONMENT } from '../../../dev/environment.js';
-
-const SERVER_ENTRY_PATH = fileURLToPath(import.meta.resolve('@leeward/server/index'));
-
-async function readListeningUrl(stdout) {
-  for await (const line of createInterface({ input: stdout })) {
-    const url = /listening at (http:[^"]+)/.exec(line)?.[1];
-    if (url) return url;
-  }
-  throw new Error('the server exited before it logged its address');
-}
-
-/** Starts the real server as a process of its own, on a free loopback port. */
-export async function startInstance(databaseUrl) {
-  const child = spawn(process.execPath, [SERVER_ENTRY_PATH], {
-    env: { ...DEV_ENVIRONMENT, DATABASE_URL: databaseUrl, PORT: '0', LOG_LEVEL: 'info' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'exit');
-  const url = await readListeningUrl(child.stdout);
-  child.stdout.resume();
-
-  return {
-    url,
-    async measureResidentMb() {
-      const { stdout } = await promisify(execFile)('ps', ['-o', 'rss=', '-p', String(child.pid)]);
-      return Number(stdout) / 1024;
-    },
-    async killProcess() {
-      child.kill('SIGKILL');
-      await exit;
-    },
-  };
-}
+import { createFakeClock } from './fakes/clock.js';
 
 /** Fills Circles of 12 with `memberCount` users. Resolves to `{ circleId, userId, token }` for each. */
 export function seedMembers(database, memberCount) {

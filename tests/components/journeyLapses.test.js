@@ -1,20 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildLapse, buildPreferences } from '../../domain/tests/recordBuilders';
 import { buildQuitRecords, renderJourney } from '../support/journey';
-import { advanceTime, pressButton, pressControl, runAction, typeText } from '../support/renderApp';
+import { pressButtonTwice } from '../support/pressButtonTwice';
+import { advanceTime, pressButton, pressControl, typeText } from '../support/renderApp';
 import { readStoredRecords } from '../support/testServices';
 
 const NOTE_LABEL = 'What was going on? (optional)';
 const TRANSITION_DURATION_MS = 1000;
 
-async function pressAndWait(name) {
+async function pressAndAwaitTransition(name) {
   await pressButton(name);
   await advanceTime(TRANSITION_DURATION_MS);
 }
 
 async function recordLapse() {
   await pressButton('I slipped');
-  await pressAndWait('Save');
+  await pressAndAwaitTransition('Save');
 }
 
 async function changeHour(direction) {
@@ -28,7 +29,7 @@ describe('recording a lapse', () => {
     await renderJourney();
 
     await recordLapse();
-    await pressAndWait('Back to my Journey');
+    await pressAndAwaitTransition('Back to my Journey');
 
     expect(screen.getByRole('heading', { name: '0 days' })).toBeOnTheScreen();
   });
@@ -64,11 +65,21 @@ describe('recording a lapse', () => {
     expect(screen.queryAllByText('Stopping suddenly can be dangerous')).toHaveLength(expected);
   });
 
+  it('shows the crisis line after a note that suggests self-harm', async () => {
+    await renderJourney();
+    await pressButton('I slipped');
+
+    await typeText(NOTE_LABEL, 'I want to kill myself');
+    await pressAndAwaitTransition('Save');
+
+    expect(screen.getByRole('button', { name: 'Call Samaritans' })).toBeOnTheScreen();
+  });
+
   it('restores the count with Undo', async () => {
     await renderJourney();
     await recordLapse();
 
-    await pressAndWait('Undo');
+    await pressAndAwaitTransition('Undo');
 
     expect(screen.getByRole('heading', { name: '21 days' })).toBeOnTheScreen();
   });
@@ -77,12 +88,8 @@ describe('recording a lapse', () => {
     const { services } = await renderJourney();
     await pressButton('I slipped');
     await typeText(NOTE_LABEL, ' After work ');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await runAction(() => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressButtonTwice('Save');
 
     expect(readStoredRecords(services, 'lapses')).toMatchObject([
       { quitPlanId: 'vaping', occurredAt: '2027-03-22T12:00:00.000Z', note: 'After work' },
@@ -126,7 +133,7 @@ describe('recording a lapse', () => {
     await pressButton('I slipped');
     await typeText(NOTE_LABEL, 'After work');
 
-    await pressAndWait('Back');
+    await pressAndAwaitTransition('Back');
     await pressButton('I slipped');
 
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('After work');
@@ -153,7 +160,7 @@ describe('the lapse history', () => {
     expect(readStoredRecords(services, 'lapses')).toEqual([{ ...lapse, note: 'Jet lag' }]);
   });
 
-  it('moves a lapse to another day', async () => {
+  it('moves a lapse to another day of the time zone in which it was recorded', async () => {
     const { services } = await openHistory();
 
     await pressButton(/^Edit the slip/);
@@ -162,7 +169,7 @@ describe('the lapse history', () => {
     await pressButton('Save');
 
     expect(readStoredRecords(services, 'lapses')).toMatchObject([
-      { id: lapse.id, occurredAt: new Date('2027-03-10T06:00:00').toISOString() },
+      { id: lapse.id, occurredAt: '2027-03-09T21:00:00.000Z', localDate: '2027-03-10' },
     ]);
   });
 
@@ -170,7 +177,7 @@ describe('the lapse history', () => {
     await openHistory();
 
     await pressButton(/^Remove the slip/);
-    await pressAndWait('Back to my Journey');
+    await pressAndAwaitTransition('Back to my Journey');
 
     expect(screen.getByRole('heading', { name: '21 days' })).toBeOnTheScreen();
   });

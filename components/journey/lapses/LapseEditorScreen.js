@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRecordActions } from '../../../stores/recordHooks';
+import { RiskNotice } from '../../common/RiskNotice';
 import {
   Button,
   Card,
@@ -62,7 +63,7 @@ function LapseEditor({ track: { quitPlan, title }, lapse }) {
         timing={form.timing}
         quitAt={quitPlan.quitAt}
         error={form.timingError}
-        onChange={form.setOccurredAt}
+        onChange={form.setTiming}
       />
       <TextField
         label={t('lapse.note')}
@@ -70,6 +71,7 @@ function LapseEditor({ track: { quitPlan, title }, lapse }) {
         multiline
         {...form.noteFieldProps}
       />
+      <RiskNotice text={form.noteFieldProps.value} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../stores/deviceHooks';
 import { usePreferences, useRecordActions, useRecords } from '../../../stores/recordHooks';
 import { useWhyVideo } from '../../../stores/whyVideo/useWhyVideo';
+import { RiskNotice } from '../../common/RiskNotice';
 import { StorageBanner } from '../../common/StorageBanner';
 import { WithdrawalAdvice } from '../../common/WithdrawalAdvice';
 import {
@@ -96,6 +97,7 @@ export function LapseResponseScreen({ route: { params } }) {
     goBack();
   }
 
+  const lapse = track.lapses.find(({ id }) => id === params.lapseId);
   const undoButton = <Button label={t('undo')} variant="plain" isCompact onPress={handleUndo} />;
   return (
     <Screen
@@ -103,7 +105,8 @@ export function LapseResponseScreen({ route: { params } }) {
       footer={<Button label={t('lapse.response.done')} onPress={goBack} />}
     >
       <StorageBanner />
-      {/* The advice is first so that a small screen shows it without scrolling. */}
+      {/* Safety advice is first so that a small screen shows it without scrolling. */}
+      <RiskNotice text={lapse?.note} />
       {track.quitPlan.behaviour === 'alcohol' && <WithdrawalAdvice behaviour="alcohol" />}
       <Encouragement maxDayCount={track.maxDayCount} />
       {track.maxDayCount > 0 && <RetainedProgress track={track} />}

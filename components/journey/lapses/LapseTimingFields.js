@@ -1,5 +1,5 @@
-import { getLapseTime } from '@leeward/domain/lapses';
-import { getInstant, getLocalDate } from '@leeward/domain/localDate';
+import { getLapseTime, moveLapseTiming } from '@leeward/domain/lapses';
+import { getLocalDate } from '@leeward/domain/localDate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalDate } from '../../../stores/deviceHooks';
@@ -8,7 +8,7 @@ import { TimePickerSheet } from '../../common/TimePickerSheet';
 import { useFormatters } from '../../common/useFormatters';
 import { Column, InlineError, ListRow, ListSection } from '../../ui';
 
-/** `error` is a result of `validateLapseInstant`, and `onChange` receives the chosen instant. */
+/** `error` is a result of `validateLapseInstant`, and `onChange` receives the new `timing`. */
 export function LapseTimingFields({ timing, quitAt, error, onChange }) {
   const { t } = useTranslation('journey');
   const { formatDate, formatTime, formatInstantTime } = useFormatters();
@@ -43,14 +43,14 @@ export function LapseTimingFields({ timing, quitAt, error, onChange }) {
         value={date}
         minDate={quitDate}
         maxDate={localDate}
-        onChange={(nextDate) => onChange(getInstant({ date: nextDate, time }))}
+        onChange={(nextDate) => onChange(moveLapseTiming({ timing, date: nextDate, time }))}
         onClose={closePicker}
       />
       <TimePickerSheet
         title={t('lapse.changeTime')}
         isOpen={openPicker === 'time'}
         value={time}
-        onChange={(nextTime) => onChange(getInstant({ date, time: nextTime }))}
+        onChange={(nextTime) => onChange(moveLapseTiming({ timing, date, time: nextTime }))}
         onClose={closePicker}
       />
     </Column>

@@ -36,7 +36,7 @@ export function useLapseForm({ quitPlan, lapse, onSubmit }) {
   return {
     timing: fields,
     timingError,
-    setOccurredAt: (instant) => setFields({ ...fields, ...buildLapseTiming(instant) }),
+    setTiming: (timing) => setFields({ ...fields, ...timing }),
     noteFieldProps: form.getTextFieldProps('note'),
     submitForm: form.submitForm,
   };

@@ -1,5 +1,6 @@
 import { MAX_NOTE_LENGTH } from '@leeward/domain/limits';
 import { useTranslation } from 'react-i18next';
+import { RiskNotice } from '../common/RiskNotice';
 import { SuggestionList } from '../common/SuggestionList';
 import {
   Button,
@@ -56,12 +57,13 @@ function SubmitButton({ step, onPress }) {
 
 /**
  * The current step of a `form` from useGuidedForm. `recapName` is an earlier answer to show again,
- * and `children` follow the text field.
+ * and `children` follow the text field. The optional `footer` replaces the button that advances.
  */
-export function GuidedStep({ form, recapName, children }) {
+export function GuidedStep({ form, recapName, footer, children }) {
   const { t } = useTranslation('tools');
   const isTall = useIsTallWindow();
   const { collection, step, values } = form;
+  const visibleAnswers = [values[recapName], step.text].filter(Boolean);
   const textKey = `${collection}.steps.${step.name}`;
   const translateList = (name) =>
     t(`${textKey}.${name}`, { returnObjects: true, defaultValue: [] });
@@ -77,7 +79,7 @@ export function GuidedStep({ form, recapName, children }) {
     <Screen
       key={step.name}
       header={header}
-      footer={<SubmitButton step={step} onPress={form.submitStep} />}
+      footer={footer || <SubmitButton step={step} onPress={form.submitStep} />}
     >
       <Column gap="lg">
         <Column gap="sm">
@@ -101,6 +103,7 @@ export function GuidedStep({ form, recapName, children }) {
           error={step.error}
           onChangeText={step.setText}
         />
+        <RiskNotice text={visibleAnswers.join('\n')} />
         {children}
         <StepSuggestions step={step} title={t('form.ideas')} suggestions={translateList('ideas')} />
         <QuestionList questions={translateList('questions')} />

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { RiskNotice } from '../common/RiskNotice';
 import { Card, IntensitySlider } from '../ui';
 import { GuidedStep } from './GuidedStep';
 import { TriggerSuggestions } from './ownSuggestions';
@@ -32,7 +31,6 @@ export function ThoughtRecordEditorScreen() {
   const isAfterThought = step.index > STEP_NAMES.indexOf('thought');
   return (
     <GuidedStep form={form} recapName={isAfterThought ? 'thought' : null}>
-      <RiskNotice text={form.values.thought} />
       {step.name === 'situation' && <TriggerSuggestions step={step} />}
       {step.name === 'thought' && <BeliefRating form={form} name="beliefBefore" />}
       {step.name === 'balancedThought' && <BeliefRating form={form} name="beliefAfter" />}

@@ -1,4 +1,5 @@
 import { test } from '@playwright/test';
+import { buildEntitlement } from '../../domain/tests/entitlementBuilder.js';
 import { buildPreferences, buildProfile } from '../../domain/tests/recordBuilders.js';
 import {
   buildBreathingPattern,
@@ -9,12 +10,6 @@ import {
 import { navigateTo, openApp, pressButton } from '../../tests/e2e/support/preview.js';
 import { captureScreen } from './support/captureScreen.js';
 
-const entitlement = {
-  tier: 'premium',
-  productId: 'leeward_premium_yearly',
-  expiresAt: '2099-01-01T00:00:00.000Z',
-  inTrial: false,
-};
 const settings = {
   profiles: [buildProfile({ behaviours: ['vaping'] })],
   preferences: [
@@ -30,7 +25,7 @@ const records = {
 };
 
 async function openWithPremium(page, routeName) {
-  await openApp(page, { records, values: { entitlement } });
+  await openApp(page, { records, values: { entitlement: buildEntitlement() } });
   await navigateTo(page, routeName);
 }
 
@@ -78,6 +73,15 @@ test('thought records', async ({ page }) => {
   await captureScreen(page, 'tools-thoughtRecord-evidence');
   await pressButton(page, 'Next');
   await captureScreen(page, 'tools-thoughtRecord-balanced');
+});
+
+test('playing an urge forward', async ({ page }) => {
+  await openWithPremium(page, 'Tools');
+  await captureScreen(page, 'tools');
+  await pressButton(page, /^Play it forward/);
+  await pressButton(page, 'Play an urge forward');
+  await page.getByLabel('Your answer').fill('I want to hurt myself');
+  await captureScreen(page, 'tools-urgeProjection-crisis');
 });
 
 test('breathing patterns', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { FREE_ENTITLEMENT } from '@leeward/domain/billing';
+import { buildEntitlement } from '../../domain/tests/entitlementBuilder';
 import { renderSignedInApp } from './account';
-import { advanceTime } from './renderApp';
+import { advanceTime, renderApp } from './renderApp';
 import { buildApiError } from './testServices';
 
 /**
@@ -39,6 +40,11 @@ function createEntitlementServer(overrides) {
     },
   };
   return server;
+}
+
+/** Opens `routeName` on a phone that holds `records` and a Premium entitlement. */
+export function renderWithPremium(routeName, records) {
+  return renderApp({ route: [routeName], records, values: { entitlement: buildEntitlement() } });
 }
 
 /** Renders a signed-in app at `route`. `server` overrides fields of the entitlement stub. */

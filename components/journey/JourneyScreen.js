@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, Screen, SPACING, TabHeader } from '../ui';
@@ -12,10 +12,10 @@ import { TrackProgress } from './TrackProgress';
 import { useCelebration } from './useCelebration';
 import { useJourneyTrack } from './useJourneyTrack';
 
-export function JourneyScreen({ navigation }) {
+/** Shows the track of the `quitPlanId` param, or the first track without it. */
+export function JourneyScreen({ navigation, route }) {
   const { t } = useTranslation('journey');
-  const [quitPlanId, setQuitPlanId] = useState(null);
-  const { tracks, track } = useJourneyTrack(quitPlanId);
+  const { tracks, track } = useJourneyTrack(route.params?.quitPlanId);
   const { celebration, dismissCelebration } = useCelebration();
   const scrollViewRef = useRef(null);
 
@@ -43,7 +43,11 @@ export function JourneyScreen({ navigation }) {
           <CelebrationCard celebration={celebration} onDismiss={dismissCelebration} />
         )}
         {tracks.length > 1 && (
-          <TrackPicker tracks={tracks} selectedTrack={track} onChange={setQuitPlanId} />
+          <TrackPicker
+            tracks={tracks}
+            selectedTrack={track}
+            onChange={(quitPlanId) => navigation.setParams({ quitPlanId })}
+          />
         )}
         <TrackProgress track={track} />
         <FeaturedAchievements />

@@ -1,6 +1,6 @@
 import { FREE_STATS_RANGE, STATS_RANGES } from '@leeward/domain/stats/periods';
 import { calculateStatistics } from '@leeward/domain/stats/statistics';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalDate } from '../../stores/deviceHooks';
 import { useEntitlement } from '../../stores/premium/useEntitlement';
@@ -9,14 +9,15 @@ import { CheckInButton } from './CheckInButton';
 import { StatsReport } from './StatsReport';
 import { useFocusedRecords } from './useFocusedRecords';
 
-export function StatsScreen({ navigation }) {
+export function StatsScreen({ navigation, route }) {
   const { t } = useTranslation('stats');
   const { isPremium } = useEntitlement();
   const records = useFocusedRecords();
   const localDate = useLocalDate();
   const isRangeLocked = (value) => !isPremium && value !== FREE_STATS_RANGE;
-  // A locked range stays requested, so that it opens when the user returns with Premium.
-  const [requestedRange, setRequestedRange] = useState(FREE_STATS_RANGE);
+  // A locked range stays requested, so that it opens when the user returns with Premium. It is
+  // kept in the route because signing in mounts this screen anew.
+  const requestedRange = route.params?.range ?? FREE_STATS_RANGE;
   const range = isRangeLocked(requestedRange) ? FREE_STATS_RANGE : requestedRange;
   const statistics = useMemo(
     () => calculateStatistics({ records, range, localDate }),
@@ -24,7 +25,7 @@ export function StatsScreen({ navigation }) {
   );
 
   function selectRange(value) {
-    setRequestedRange(value);
+    navigation.setParams({ range: value });
     if (isRangeLocked(value)) navigation.navigate('Paywall', { feature: 'stats' });
   }
 

@@ -58,21 +58,6 @@ describe('the Journey path', () => {
     expect(screen.getByRole('heading', { name: '2 days' })).toBeOnTheScreen();
   });
 
-  it('shows the count of the chosen behaviour', async () => {
-    const records = {
-      profiles: [buildProfile({ behaviours: ['vaping', 'gaming'] })],
-      quitPlans: [
-        buildQuitPlan(),
-        buildQuitPlan({ behaviour: 'gaming', quitAt: '2027-03-17T09:00:00.000Z' }),
-      ],
-    };
-    await renderJourney({ records });
-
-    await pressControl('radio', 'Gaming');
-
-    expect(screen.getByRole('heading', { name: '5 days' })).toBeOnTheScreen();
-  });
-
   it('gives the date on which an upcoming milestone is due', async () => {
     const quitAt = new Date('2027-03-01T12:00:00').toISOString();
     await renderJourney({ records: buildQuitRecords({ quitAt }) });
@@ -88,6 +73,32 @@ describe('the Journey path', () => {
     await renderJourney({ records: { flowSessions } });
 
     expect(screen.getByLabelText('1 flow finished, Next at 10')).toBeOnTheScreen();
+  });
+});
+
+describe('the Journey with two behaviours', () => {
+  const records = {
+    profiles: [buildProfile({ behaviours: ['vaping', 'gaming'] })],
+    quitPlans: [
+      buildQuitPlan(),
+      buildQuitPlan({ behaviour: 'gaming', quitAt: '2027-03-17T09:00:00.000Z' }),
+    ],
+  };
+
+  it('shows the count of the chosen behaviour', async () => {
+    await renderJourney({ records });
+
+    await pressControl('radio', 'Gaming');
+
+    expect(screen.getByRole('heading', { name: '5 days' })).toBeOnTheScreen();
+  });
+
+  it('opens on the behaviour of the quitPlanId param', async () => {
+    const route = ['Tabs', { screen: 'Journey', params: { quitPlanId: 'gaming' } }];
+
+    await renderJourney({ records, route });
+
+    expect(screen.getByRole('radio', { name: 'Gaming' })).toBeChecked();
   });
 });
 

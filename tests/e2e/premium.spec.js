@@ -1,25 +1,17 @@
-import { addMilliseconds, DAY_MS, getLocalDate } from '@leeward/domain/localDate';
 import { expect, test } from '@playwright/test';
-import { buildFlowSession, buildProfile } from '../../domain/tests/recordBuilders.js';
+import { buildProfile } from '../../domain/tests/recordBuilders.js';
 import { openSignedInApp, signIn } from './support/account.js';
 import {
   blockEntitlementRequests,
+  buildDailyFlowSessions,
   controlStore,
   reinstallApp,
   TRIAL_LABEL,
 } from './support/billing.js';
 import { navigateTo, openApp, pressButton } from './support/preview.js';
 
-// One flow a day for 12 days, of which the free range covers 7.
-const flowSessions = Array.from({ length: 12 }, (_, ageInDays) => {
-  const startedAt = addMilliseconds(new Date().toISOString(), -ageInDays * DAY_MS);
-  return buildFlowSession({
-    startedAt,
-    endedAt: startedAt,
-    localDate: getLocalDate(startedAt),
-    outcome: 'better',
-  });
-});
+// The free range covers 7 of these 12 days.
+const flowSessions = buildDailyFlowSessions(12);
 
 const getMonthRange = (page) => page.getByRole('radio', { name: '30 days' });
 const getMonthReport = (page) => page.getByRole('heading', { name: 'Better after 12 of 12 flows' });

@@ -1,7 +1,18 @@
+import { addDays } from '@leeward/domain/localDate';
 import { STORE_ACCOUNT_KEY } from '../../../dev/fakes/billingService.js';
+import { buildFlowSession } from '../../../domain/tests/recordBuilders.js';
 import { waitUntilAppIsReady } from './preview.js';
 
 export const TRIAL_LABEL = 'Start my 7-day free trial';
+
+/** Builds a session at 09:00 on each of the `dayCount` dates before today. */
+export function buildDailyFlowSessions(dayCount) {
+  // The server checks a receipt against the real clock, so these tests cannot fix the date.
+  const utcDate = new Date().toISOString().slice(0, 10);
+  return Array.from({ length: dayCount }, (_, index) =>
+    buildFlowSession({ localDate: addDays(utcDate, index - dayCount) }),
+  );
+}
 
 /** Calls `method` of the fake billing service with `value`. */
 export function controlStore(page, method, value) {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAnnouncement } from '../common/useAnnouncement';
 import { useErrorText } from '../common/useErrorText';
 import { Banner, ConfirmationSheet } from '../ui';
 
@@ -10,11 +9,6 @@ const RESULT_BANNER_PROPS = {
   nothing_to_restore: { icon: 'search' },
   restored: { icon: 'check-circle', variant: 'success' },
 };
-
-function AnnouncedBanner(props) {
-  useAnnouncement(props.message);
-  return <Banner {...props} />;
-}
 
 /** Reports the latest purchase or restore of `checkout`, a result of useCheckout. */
 export function CheckoutNotice({ checkout }) {
@@ -36,11 +30,13 @@ export function CheckoutNotice({ checkout }) {
     );
   }
   if (error)
-    return <AnnouncedBanner variant="danger" icon="alert-circle" message={getErrorText(error)} />;
+    return (
+      <Banner isAnnounced variant="danger" icon="alert-circle" message={getErrorText(error)} />
+    );
   if (isPending && action === 'restore')
-    return <AnnouncedBanner icon="refresh-cw" message={t('restoring')} />;
+    return <Banner isAnnounced icon="refresh-cw" message={t('restoring')} />;
   if (!RESULT_BANNER_PROPS[result]) return null;
 
   const message = t(`results.${result}`, { store: t(`stores.${billing.store}`) });
-  return <AnnouncedBanner message={message} {...RESULT_BANNER_PROPS[result]} />;
+  return <Banner isAnnounced message={message} {...RESULT_BANNER_PROPS[result]} />;
 }

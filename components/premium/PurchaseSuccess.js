@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAnnouncement } from '../common/useAnnouncement';
 import {
   Button,
   Column,
@@ -10,6 +9,7 @@ import {
   Screen,
   StackHeader,
   Text,
+  useAnnouncement,
   useGoBack,
   useIsTallWindow,
 } from '../ui';

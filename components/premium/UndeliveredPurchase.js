@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useEntitlementRefresh, useHasSession } from '../../stores/premium/billingHooks';
 import { SignInPrompt } from '../common/SignInPrompt';
-import { useAnnouncement } from '../common/useAnnouncement';
-import { Button, DRAWINGS, EmptyState, Screen, StackHeader } from '../ui';
+import { Button, DRAWINGS, EmptyState, Screen, StackHeader, useAnnouncement } from '../ui';
 
 /** Replaces the offer while the server has not accepted a paid purchase, so that nobody buys twice. */
 export function UndeliveredPurchase() {

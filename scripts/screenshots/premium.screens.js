@@ -81,6 +81,9 @@ test('subscription', async ({ page }) => {
   await captureWithText(page, 'paywall-payment-problem', 'Subscribe monthly');
   await pressButton(page, 'Manage');
 
+  await controlStore(page, 'setPremium', false);
+  await captureWithText(page, 'subscription-ended', 'Premium ended on');
+
   await controlStore(page, 'setPremium', true);
   await pressButton(page, /^Restore purchases/);
   await captureWithText(page, 'subscription-restored', 'Premium is restored.');

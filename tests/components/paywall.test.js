@@ -155,8 +155,15 @@ describe('a purchase', () => {
 
     await pressButton(TRIAL_LABEL);
 
-    expect(screen.getByText(/^Premium isn’t set up for this store/)).toBeOnTheScreen();
     expect(await listPurchases(billing)).toEqual([]);
+  });
+
+  it('says when the server is not configured for the store', async () => {
+    await renderPaywall({ server: { configuredStores: [] } });
+
+    await pressButton(TRIAL_LABEL);
+
+    expect(screen.getByText(/^Premium isn’t set up for this store/)).toBeOnTheScreen();
   });
 
   it('is not undone by the late response to an earlier refresh', async () => {

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SkyCard } from '../common/SkyCard';
 import { useCue } from '../common/useCue';
-import { Icon, IconButton, SPACING, Text, useAnnouncement } from '../ui';
+import { Icon, IconButton, Overline, SPACING, Text, useAnnouncement } from '../ui';
 import { ACHIEVEMENT_ICONS } from './achievements/achievementIcons';
 import { CelebrationEmblem } from './CelebrationEmblem';
-import { MessageCard } from './MessageCard';
 import { useJourneyTrack } from './useJourneyTrack';
 
 function useCelebrationText({ milestone, achievement, otherCount }) {
@@ -35,7 +35,7 @@ export function CelebrationCard({ celebration, onDismiss }) {
   }, []);
 
   return (
-    <MessageCard {...text} isCentered>
+    <SkyCard>
       <CelebrationEmblem>
         {milestone ? (
           <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1} style={styles.number}>
@@ -45,8 +45,13 @@ export function CelebrationCard({ celebration, onDismiss }) {
           <Icon name={ACHIEVEMENT_ICONS[achievement.code]} size={30} color="onPrimary" />
         )}
       </CelebrationEmblem>
+      <Overline isCentered>{text.overline}</Overline>
+      <Text variant="title" role="heading" isCentered>
+        {text.title}
+      </Text>
+      <Text isCentered>{text.message}</Text>
       <IconButton icon="x" label={t('dismiss')} onPress={onDismiss} style={styles.dismissButton} />
-    </MessageCard>
+    </SkyCard>
   );
 }
 

@@ -1,25 +1,22 @@
 import { getPlan } from '@leeward/domain/billing';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCheckout, useEntitlementRefresh } from '../../stores/premium/billingHooks';
 import { useEntitlement } from '../../stores/premium/useEntitlement';
+import { SkyCard } from '../common/SkyCard';
 import {
   Banner,
   Button,
   Card,
-  LandscapeCard,
   ListRow,
   ListSection,
   Overline,
   Screen,
-  SPACING,
   StackHeader,
   Text,
 } from '../ui';
 import { BenefitList } from './BenefitList';
 import { CheckoutNotice } from './CheckoutNotice';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
-import { useIsTextEnlarged } from './useIsTextEnlarged';
 import { usePhaseText } from './usePhaseText';
 import { useRestoreHandler } from './useRestoreHandler';
 
@@ -27,17 +24,13 @@ function CurrentPlanCard() {
   const { t } = useTranslation('premium');
   const { isPremium, productId } = useEntitlement();
   const phaseText = usePhaseText();
-  // Enlarged text reaches the bright band above the horizon.
-  const isDimmed = useIsTextEnlarged();
-  const landscape = { background: isPremium ? 'dawn' : 'shore', horizonRatio: 0.86, isDimmed };
   return (
-    <LandscapeCard landscape={landscape} style={styles.planCard}>
-      <Overline>{t('subscription.yourPlan')}</Overline>
+    <SkyCard overline={t('subscription.yourPlan')} background={isPremium ? 'dawn' : 'shore'}>
       <Text variant="title" role="heading">
         {t(`subscription.names.${isPremium ? getPlan(productId) : 'free'}`)}
       </Text>
       <Text>{phaseText}</Text>
-    </LandscapeCard>
+    </SkyCard>
   );
 }
 
@@ -89,5 +82,3 @@ export function SubscriptionScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ planCard: { gap: SPACING.xs, paddingBottom: 88 } });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { StepList } from '../common/StepList';
 import { Card, Column, LineIllustration, Overline, Row, SPACING, Text } from '../ui';
 import { TOOL_DRAWINGS } from './toolDrawings';
 
@@ -20,14 +21,7 @@ export function ToolPreview({ collection, EntryContent }) {
     <Column gap="xl" style={styles.preview}>
       <Column gap="sm">
         <Overline role="heading">{t('list.howItWorks')}</Overline>
-        {t(`${collection}.method`, { returnObjects: true }).map((instruction, index) => (
-          <Row key={instruction}>
-            <Text variant="bodyStrong" color="accentText" style={styles.number}>
-              {index + 1}
-            </Text>
-            <Text>{instruction}</Text>
-          </Row>
-        ))}
+        <StepList steps={t(`${collection}.method`, { returnObjects: true })} />
       </Column>
       <Column gap="sm">
         <Overline role="heading">{t('list.example')}</Overline>
@@ -39,7 +33,4 @@ export function ToolPreview({ collection, EntryContent }) {
   );
 }
 
-const styles = StyleSheet.create({
-  preview: { marginTop: SPACING.sm },
-  number: { minWidth: SPACING.lg, flexShrink: 0, alignSelf: 'flex-start' },
-});
+const styles = StyleSheet.create({ preview: { marginTop: SPACING.sm } });

@@ -4,13 +4,12 @@ import { StyleSheet } from 'react-native';
 import { useEntitlement } from '../../stores/premium/useEntitlement';
 import { useRecords } from '../../stores/recordHooks';
 import { PremiumPrompt } from '../common/PremiumPrompt';
+import { SkyCard } from '../common/SkyCard';
 import {
   Card,
   Column,
   Icon,
-  LandscapeCard,
   LineIllustration,
-  Overline,
   Row,
   Screen,
   SPACING,
@@ -55,10 +54,9 @@ export function ToolsScreen() {
   const { isPremium } = useEntitlement();
   return (
     <Screen header={<StackHeader title={t('title')} />}>
-      <LandscapeCard landscape={{ horizonRatio: 0.8 }} style={styles.headline}>
-        <Overline>{t('overline')}</Overline>
+      <SkyCard overline={t('overline')}>
         <Text variant="title">{t('headline')}</Text>
-      </LandscapeCard>
+      </SkyCard>
       <ToolCard collection="urgePlans" routeName="UrgePlans" />
       <ToolCard collection="thoughtRecords" routeName="ThoughtRecords" />
       <ToolCard collection="urgeProjections" routeName="UrgeProjections" />
@@ -69,6 +67,5 @@ export function ToolsScreen() {
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: SPACING.xs, paddingBottom: 72 },
   toolCard: { padding: SPACING.lg },
 });

@@ -35,7 +35,8 @@ export function selectGuidanceStage({ focus, track }) {
   return { topic: 'anxiety', stageId: selectStageId(track) };
 }
 
-export function getDayPeriod(hour) {
+/** Returns the period of the day whose advice suits a risk window that starts at `hour`. */
+export function classifyRiskHour(hour) {
   if (hour < 5 || hour >= 22) return 'night';
   if (hour < 12) return 'morning';
   return hour < 17 ? 'afternoon' : 'evening';

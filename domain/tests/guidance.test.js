@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { findGuidancePatterns, getDayPeriod, selectGuidanceStage } from '../src/guidance.js';
+import { classifyRiskHour, findGuidancePatterns, selectGuidanceStage } from '../src/guidance.js';
 import { buildActivityTrack } from '../src/quitProgress.js';
 import { buildFlowSession } from './recordBuilders.js';
 import { buildQuitTrack } from './trackBuilders.js';
@@ -36,7 +36,7 @@ describe('selectGuidanceStage', () => {
   }
 });
 
-describe('getDayPeriod', () => {
+describe('classifyRiskHour', () => {
   for (const [hour, expected] of [
     [4, 'night'],
     [5, 'morning'],
@@ -45,7 +45,7 @@ describe('getDayPeriod', () => {
     [22, 'night'],
   ]) {
     it(`returns ${expected} for hour ${hour}`, () => {
-      assert.equal(getDayPeriod(hour), expected);
+      assert.equal(classifyRiskHour(hour), expected);
     });
   }
 });

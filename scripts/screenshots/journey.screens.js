@@ -1,6 +1,7 @@
 import { addMilliseconds, DAY_MS } from '@leeward/domain/localDate';
 import { test } from '@playwright/test';
 import { buildSampleHistory } from '../../dev/sampleHistory.js';
+import { buildEntitlement } from '../../domain/tests/entitlementBuilder.js';
 import {
   buildDailySignal,
   buildFlowSession,
@@ -13,14 +14,7 @@ import { navigateTo, openApp, pressButton } from '../../tests/e2e/support/previe
 import { captureScreen } from './support/captureScreen.js';
 
 const NOW = '2027-03-22T12:00:00.000Z';
-const PREMIUM_VALUES = {
-  entitlement: {
-    tier: 'premium',
-    productId: 'leeward_premium_yearly',
-    expiresAt: '2099-01-01T00:00:00.000Z',
-    inTrial: false,
-  },
-};
+const PREMIUM_VALUES = { entitlement: buildEntitlement() };
 
 function getPastInstant(dayCount) {
   return addMilliseconds(NOW, -dayCount * DAY_MS);
@@ -152,6 +146,14 @@ test('an alcohol lapse', async ({ page }) => {
   await pressButton(page, 'I slipped');
   await pressButton(page, 'Save');
   await captureScreen(page, 'journey-lapse-alcohol');
+});
+
+test('a lapse whose note suggests a crisis', async ({ page }) => {
+  await openJourney(page, buildQuitRecords({ background: 'shore', quitPlans: [buildQuitPlan()] }));
+  await pressButton(page, 'I slipped');
+  await page.getByLabel('What was going on?').fill('I don’t want to be alive any more');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'journey-lapse-crisis');
 });
 
 test('achievements', async ({ page }) => {

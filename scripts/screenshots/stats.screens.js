@@ -1,6 +1,7 @@
 import { addDays, getLocalDate } from '@leeward/domain/localDate';
 import { test } from '@playwright/test';
 import { buildSampleHistory } from '../../dev/sampleHistory.js';
+import { buildEntitlement } from '../../domain/tests/entitlementBuilder.js';
 import {
   buildDailySignal,
   buildFlowSession,
@@ -12,14 +13,7 @@ import { captureScreen } from './support/captureScreen.js';
 const now = new Date().toISOString();
 const localDate = getLocalDate(now);
 const profiles = [buildProfile()];
-const premiumValues = {
-  entitlement: {
-    tier: 'premium',
-    productId: 'leeward_premium_yearly',
-    expiresAt: '2099-01-01T00:00:00.000Z',
-    inTrial: false,
-  },
-};
+const premiumValues = { entitlement: buildEntitlement() };
 
 async function openScreen(page, name, storedData) {
   await openApp(page, storedData);
@@ -69,6 +63,15 @@ test('stats with three records', async ({ page }) => {
   };
   await openScreen(page, 'Stats', { records });
   await captureSections(page, 'stats-three', ['Risk windows', 'Day by day', 'Recovery patterns']);
+});
+
+test('stats when flows end worse', async ({ page }) => {
+  const flowSessions = ['worse', 'same', 'worse'].map((outcome) =>
+    buildFlowSession({ localDate, outcome, intensityEnd: 8 }),
+  );
+  await openScreen(page, 'Stats', { records: { profiles, flowSessions } });
+  await page.getByRole('button', { name: 'Support services' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'stats-support');
 });
 
 test('free stats', async ({ page }) => {

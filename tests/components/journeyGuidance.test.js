@@ -1,26 +1,12 @@
 import { DAY_STAGES } from '@leeward/domain/guidance';
-import { addDays } from '@leeward/domain/localDate';
 import { PRESET_IDS } from '@leeward/domain/options';
 import { screen } from '@testing-library/react-native';
 import guidance from '../../content/locales/en/guidance.json';
-import { buildFlowSession, buildPreferences } from '../../domain/tests/recordBuilders';
-import { renderJourney } from '../support/journey';
+import { buildEntitlement } from '../../domain/tests/entitlementBuilder';
+import { buildPreferences } from '../../domain/tests/recordBuilders';
+import { buildReminder } from '../../domain/tests/reminderBuilder';
+import { buildEveningSessions, renderJourney } from '../support/journey';
 import { pressButton } from '../support/renderApp';
-
-const entitlement = {
-  tier: 'premium',
-  productId: 'leeward_premium_yearly',
-  expiresAt: '2099-01-01T00:00:00.000Z',
-  inTrial: false,
-};
-
-function buildEveningSessions(dayCount) {
-  return Array.from({ length: dayCount }, (_, dayIndex) => {
-    const localDate = addDays('2027-03-01', dayIndex);
-    const startedAt = `${localDate}T20:10:00.000Z`;
-    return buildFlowSession({ localDate, startedAt, triggers: ['work_stress'] });
-  });
-}
 
 describe('guidance content', () => {
   const dayStageIds = DAY_STAGES.map(({ id }) => id);
@@ -40,7 +26,7 @@ describe('guidance content', () => {
 
 describe('guidance with Premium', () => {
   async function openGuidance(records) {
-    await renderJourney({ records, values: { entitlement } });
+    await renderJourney({ records, values: { entitlement: buildEntitlement() } });
     await pressButton(/Read your guidance$/);
   }
 
@@ -51,7 +37,7 @@ describe('guidance with Premium', () => {
   });
 
   it('advises on a logged trigger', async () => {
-    await openGuidance({ flowSessions: buildEveningSessions(2) });
+    await openGuidance({ flowSessions: buildEveningSessions(2, { triggers: ['work_stress'] }) });
 
     expect(screen.getByText(/^Put a five-minute gap between work/)).toBeOnTheScreen();
   });
@@ -69,6 +55,14 @@ describe('guidance with Premium', () => {
     await openGuidance({ flowSessions: buildEveningSessions(dayCount) });
 
     expect(screen.getByRole('heading', { name: expected })).toBeOnTheScreen();
+  });
+
+  it('offers the existing reminder before a risk window instead of a second one', async () => {
+    const reminders = [buildReminder({ time: '19:45' })];
+
+    await openGuidance({ flowSessions: buildEveningSessions(14), reminders });
+
+    expect(screen.getByRole('button', { name: /^Edit my 7:45\spm reminder$/ })).toBeOnTheScreen();
   });
 
   it('opens another stage', async () => {

@@ -1,35 +1,21 @@
-import { addDays } from '@leeward/domain/localDate';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Rect } from 'react-native-svg';
+import { buildEntitlement } from '../../domain/tests/entitlementBuilder';
 import {
   buildDailySignal,
-  buildFlowSession,
   buildLapse,
   buildPreferences,
   buildProfile,
   buildQuitPlan,
 } from '../../domain/tests/recordBuilders';
+import { buildEveningSessions } from '../support/journey';
 import { pressButton, pressControl, renderApp } from '../support/renderApp';
-
-const entitlement = {
-  tier: 'premium',
-  productId: 'leeward_premium_yearly',
-  expiresAt: '2099-01-01T00:00:00.000Z',
-  inTrial: false,
-};
-
-function buildEveningSessions(dayCount, overrides) {
-  return Array.from({ length: dayCount }, (_, age) => {
-    const localDate = addDays('2027-03-22', -age);
-    return buildFlowSession({ localDate, startedAt: `${localDate}T20:30:00.000Z`, ...overrides });
-  });
-}
 
 function renderStats({ isPremium = false, ...records } = {}) {
   return renderApp({
     route: ['Stats'],
     records: { profiles: [buildProfile()], ...records },
-    values: isPremium ? { entitlement } : {},
+    values: isPremium ? { entitlement: buildEntitlement() } : {},
   });
 }
 

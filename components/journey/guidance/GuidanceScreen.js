@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEntitlement } from '../../../stores/premium/useEntitlement';
 import { usePreferences, useRecords } from '../../../stores/recordHooks';
+import { StepList } from '../../common/StepList';
 import { Card, Overline, Screen, StackHeader, Text } from '../../ui';
 import { MessageCard } from '../MessageCard';
 import { useJourneyTrack } from '../useJourneyTrack';
 import { LockedGuidance } from './LockedGuidance';
 import { ExerciseCard, MissingRiskWindowCard, RiskWindowCard, TriggerCard } from './patternCards';
 import { StageList } from './StageList';
-import { StepList } from './StepList';
 import { useGuidanceStage } from './useGuidanceStage';
 
 const FREE_STEP_COUNT = 1;

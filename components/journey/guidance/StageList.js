@@ -1,8 +1,8 @@
 import { DAY_STAGES } from '@leeward/domain/guidance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StepList } from '../../common/StepList';
 import { Card, ListRow, ListSection, Overline, Sheet, Text } from '../../ui';
-import { StepList } from './StepList';
 import { buildStageContent } from './useGuidanceStage';
 
 /** Every day stage of the topic of `currentStage` except that stage, each readable in a sheet. */

@@ -1,9 +1,10 @@
-import { getDayPeriod } from '@leeward/domain/guidance';
+import { classifyRiskHour } from '@leeward/domain/guidance';
 import { PRESET_IDS } from '@leeward/domain/options';
-import { getRiskReminderTime, MIN_RECORDED_DATE_COUNT } from '@leeward/domain/riskWindows';
+import { MIN_RECORDED_DATE_COUNT } from '@leeward/domain/riskWindows';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RiskReminderButton } from '../../common/RiskReminderButton';
 import { useFormatters } from '../../common/useFormatters';
 import { useOptionLabel } from '../../common/useOptionLabel';
 import {
@@ -84,10 +85,8 @@ export function TriggerCard({ triggers, topic }) {
 
 export function RiskWindowCard({ riskWindow }) {
   const { t } = useTranslation('journey');
-  const navigation = useNavigation();
-  const { formatHour, formatTime } = useFormatters();
-  const dayPeriod = getDayPeriod(riskWindow.startHour);
-  const time = getRiskReminderTime(riskWindow);
+  const { formatHour } = useFormatters();
+  const dayPeriod = classifyRiskHour(riskWindow.startHour);
   return (
     <PatternCard
       drawing={['evening', 'night'].includes(dayPeriod) ? DRAWINGS.moon : DRAWINGS.sunrise}
@@ -98,13 +97,7 @@ export function RiskWindowCard({ riskWindow }) {
       })}
     >
       <Text color="textSecondary">{t(`guidance:dayPeriods.${dayPeriod}`)}</Text>
-      <Button
-        label={t('guidance.hours.remind', { time: formatTime(time) })}
-        icon="bell"
-        variant="secondary"
-        isCompact
-        onPress={() => navigation.navigate('ReminderEditor', { time })}
-      />
+      <RiskReminderButton riskWindow={riskWindow} />
     </PatternCard>
   );
 }

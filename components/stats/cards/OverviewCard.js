@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SkyCard } from '../../common/SkyCard';
 import { useFormatters } from '../../common/useFormatters';
 import { Column, Row, Text } from '../../ui';
-import { HeroCard } from '../HeroCard';
 
 // Three longer numbers do not fit on one line in the display size.
 const MAX_DISPLAY_SIZE_COUNT = 999;
@@ -19,7 +19,7 @@ export function OverviewCard({ statistics: { period, flows, checkInCount, active
   });
 
   return (
-    <HeroCard overline={periodText}>
+    <SkyCard overline={periodText}>
       <Row gap="xs" isWrapping>
         {Object.entries(counts).map(([name, count]) => (
           <Column key={name} accessible style={styles.figure}>
@@ -30,7 +30,7 @@ export function OverviewCard({ statistics: { period, flows, checkInCount, active
           </Column>
         ))}
       </Row>
-    </HeroCard>
+    </SkyCard>
   );
 }
 

@@ -1,32 +1,14 @@
-import { getRiskReminderTime, MIN_RECORDED_DATE_COUNT } from '@leeward/domain/riskWindows';
+import { MIN_RECORDED_DATE_COUNT } from '@leeward/domain/riskWindows';
 import { calculateSum, MIN_SAMPLE_SIZE } from '@leeward/domain/stats/samples';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../../stores/recordHooks';
 import { PremiumPrompt } from '../../common/PremiumPrompt';
+import { RiskReminderButton } from '../../common/RiskReminderButton';
 import { useFormatters } from '../../common/useFormatters';
-import { Button, DRAWINGS, ProgressBar } from '../../ui';
+import { DRAWINGS, ProgressBar } from '../../ui';
 import { HourHeatMap } from '../charts/HourHeatMap';
 import { CardNote, FindingCard } from './FindingCard';
 
 const TRANSLATION_OPTIONS = { keyPrefix: 'risk' };
-
-function ReminderButton({ time }) {
-  const { t } = useTranslation('stats', TRANSLATION_OPTIONS);
-  const navigation = useNavigation();
-  const { formatTime } = useFormatters();
-  const reminder = useRecords('reminders').find((candidate) => candidate.time === time);
-  const params = reminder ? { reminderId: reminder.id } : { time };
-  return (
-    <Button
-      label={t(reminder ? 'editReminder' : 'addReminder', { time: formatTime(time) })}
-      icon="bell"
-      variant="secondary"
-      isCompact
-      onPress={() => navigation.navigate('ReminderEditor', params)}
-    />
-  );
-}
 
 function RiskResultCard({ risk: { hourlyEventCounts, windows }, sourceText }) {
   const { t } = useTranslation('stats', TRANSLATION_OPTIONS);
@@ -67,7 +49,7 @@ function RiskResultCard({ risk: { hourlyEventCounts, windows }, sourceText }) {
       {otherWindows.length > 0 && (
         <CardNote>{t('others', { windows: otherWindows.map(formatWindow).join(', ') })}</CardNote>
       )}
-      <ReminderButton time={getRiskReminderTime(mainWindow)} />
+      <RiskReminderButton riskWindow={mainWindow} />
     </FindingCard>
   );
 }

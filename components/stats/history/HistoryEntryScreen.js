@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../stores/deviceHooks';
 import { useRecordActions, useRecords } from '../../../stores/recordHooks';
+import { SkyCard } from '../../common/SkyCard';
 import { useFormatters } from '../../common/useFormatters';
 import {
   Button,
@@ -16,7 +17,6 @@ import {
   StackHeader,
   Text,
 } from '../../ui';
-import { HeroCard } from '../HeroCard';
 import { CheckInDetails, FlowDetails } from './entryDetails';
 import { getEntryTitleKey, getFlowResultKey } from './entryTextKeys';
 
@@ -27,13 +27,13 @@ function EntryContent({ entry }) {
   const isFlow = entry.collection === 'flowSessions';
   return (
     <>
-      <HeroCard overline={`${formatDate(entry.date)} · ${formatTime(getEntryTime(entry))}`}>
+      <SkyCard overline={`${formatDate(entry.date)} · ${formatTime(getEntryTime(entry))}`}>
         <Text variant="display" role="heading">
           {isFlow
             ? t(getFlowResultKey(record))
             : t('entry.mood', { mood: t(`options:moods.${record.mood}`) })}
         </Text>
-      </HeroCard>
+      </SkyCard>
       {isFlow ? <FlowDetails session={record} /> : <CheckInDetails signal={record} />}
       {record.note && (
         <Card color="accentSurface">

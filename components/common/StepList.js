@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { Column, RADIUS, Row, Text, useStyles } from '../../ui';
+import { Column, RADIUS, Row, Text, useStyles } from '../ui';
 
 export function StepList({ steps }) {
   const styles = useStyles(buildStyles);
   return (
-    <Column gap="lg">
+    <Column gap="md">
       {steps.map((step, index) => (
         <Row key={step} gap="md" style={styles.step}>
           <View aria-hidden style={styles.number}>
@@ -12,7 +12,7 @@ export function StepList({ steps }) {
               {index + 1}
             </Text>
           </View>
-          <Text>{step}</Text>
+          <Text style={styles.text}>{step}</Text>
         </Row>
       ))}
     </Column>
@@ -21,6 +21,7 @@ export function StepList({ steps }) {
 
 const buildStyles = (colors) => ({
   step: { alignItems: 'flex-start' },
+  text: { marginTop: 2 },
   number: {
     width: 28,
     height: 28,

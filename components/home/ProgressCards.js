@@ -40,14 +40,18 @@ export function ProgressCards({ localDate }) {
   const { isStreakVisible } = usePreferences();
   const tracks = useJourneyTracks();
   const hiddenTrackCount = tracks.length - MAX_TRACK_COUNT;
-  const openJourney = () => navigation.navigate('Journey');
+  const openJourney = (track) => navigation.navigate('Journey', { quitPlanId: track.quitPlan?.id });
 
   return (
     <>
       <Grid>
         {isStreakVisible && <StreakCard localDate={localDate} />}
         {tracks.slice(0, MAX_TRACK_COUNT).map((track) => (
-          <TrackCard key={track.quitPlan?.id ?? 'activity'} track={track} onPress={openJourney} />
+          <TrackCard
+            key={track.quitPlan?.id ?? 'activity'}
+            track={track}
+            onPress={() => openJourney(track)}
+          />
         ))}
       </Grid>
       {hiddenTrackCount > 0 && (
@@ -55,7 +59,7 @@ export function ProgressCards({ localDate }) {
           label={t('journey.more', { count: hiddenTrackCount })}
           variant="plain"
           isCompact
-          onPress={openJourney}
+          onPress={() => openJourney(tracks[MAX_TRACK_COUNT])}
         />
       )}
     </>

@@ -68,7 +68,9 @@ export function createPanicFlowStore({
 
     /** Ends the flow. One that is still active is saved as abandoned. */
     closeFlow() {
-      if (get().flow?.session.state === 'active') get().dispatchEvent({ type: 'abandon' });
+      const { flow } = get();
+      if (flow && canResumeFlow(flow, clock.getNow())) get().dispatchEvent({ type: 'abandon' });
+      else if (flow?.session.state === 'active') abandonExpiredFlow(flow);
       set({ flow: null });
     },
   }));

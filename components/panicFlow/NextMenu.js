@@ -2,7 +2,9 @@ import { needsSupport } from '@leeward/domain/panicFlow';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccount } from '../../stores/account/useAccount';
 import { useWhyVideo } from '../../stores/whyVideo/useWhyVideo';
+import { RiskNotice } from '../common/RiskNotice';
 import { StorageBanner } from '../common/StorageBanner';
 import { Button, Column, ListRow, ListSection, Screen, Text, useGoBack } from '../ui';
 import { OutcomeSummary } from './OutcomeSummary';
@@ -16,6 +18,14 @@ function MenuRow({ name, textValues, ...rowProps }) {
       {...rowProps}
     />
   );
+}
+
+/** Tells a guest about the sign-in beforehand, because opening the entry closes the menu. */
+function AccountMenuRow(props) {
+  const { t } = useTranslation('panicFlow');
+  const { isSignedIn } = useAccount();
+  if (isSignedIn) return <MenuRow {...props} />;
+  return <MenuRow subtitle={t(`next.${props.name}.guestSubtitle`)} {...props} />;
 }
 
 export function NextMenu({ session, onRestart }) {
@@ -33,6 +43,7 @@ export function NextMenu({ session, onRestart }) {
   return (
     <Screen hasTopInset={false} footer={<Button label={t('common:done')} onPress={goBack} />}>
       <OutcomeSummary session={session} topInset={insets.top} />
+      <RiskNotice text={session.note} />
       <StorageBanner />
       <Column>
         <Text variant="heading" role="heading">
@@ -48,12 +59,12 @@ export function NextMenu({ session, onRestart }) {
               onPress={() => navigation.navigate('WhyPlayer')}
             />
           )}
-          <MenuRow
+          <AccountMenuRow
             name="ai"
             icon="message-circle"
             onPress={() => openTab('AiChat', { flowSessionId: session.id })}
           />
-          <MenuRow
+          <AccountMenuRow
             name="circle"
             icon="users"
             onPress={() => openTab('Circles', { flowSessionId: session.id })}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useIsAppLocked } from '../../stores/deviceHooks';
 import { useRecords } from '../../stores/recordHooks';
 import { GuidedExercise } from '../common/GuidedExercise';
+import { RiskNotice } from '../common/RiskNotice';
 import { Button, Card, Column, LineIllustration, Text, useBackButton, useStyles } from '../ui';
 import { FlowHeader } from './FlowHeader';
 import { QuestionScreen } from './QuestionScreen';
@@ -32,7 +33,7 @@ function ExerciseTile({ ranking, isFirst, onPress }) {
   );
 }
 
-function ExerciseList({ actions }) {
+function ExerciseList({ note, actions }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const flowSessions = useRecords('flowSessions');
@@ -42,6 +43,7 @@ function ExerciseList({ actions }) {
       step="reset"
       footer={<Button label={t('skip')} variant="plain" onPress={actions.completeStep} />}
     >
+      <RiskNotice text={note} />
       <View style={styles.grid}>
         {rankings.map((ranking, index) => (
           <ExerciseTile
@@ -70,8 +72,8 @@ function SelectedExercise({ exerciseId, actions }) {
 }
 
 export function ResetStep({ flow, actions }) {
-  const { exerciseId } = flow.session;
-  if (!exerciseId) return <ExerciseList actions={actions} />;
+  const { exerciseId, note } = flow.session;
+  if (!exerciseId) return <ExerciseList note={note} actions={actions} />;
   return <SelectedExercise exerciseId={exerciseId} actions={actions} />;
 }
 

@@ -5,6 +5,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from './localDate.js';
+import { classifyMessageRisk, isCrisisRisk } from './messageRisk.js';
 import { FLOW_STEPS } from './options.js';
 import { extendTimer, startTimer, toggleTimer } from './timer.js';
 
@@ -57,8 +58,9 @@ export function canResumeFlow(flow, now) {
 }
 
 /** Tells whether the Next menu leads with support services. */
-export function needsSupport({ outcome, intensityEnd }) {
-  return outcome === 'worse' || intensityEnd >= HIGH_INTENSITY;
+export function needsSupport({ outcome, intensityEnd, note }) {
+  if (outcome === 'worse' || intensityEnd >= HIGH_INTENSITY) return true;
+  return Boolean(note) && isCrisisRisk(classifyMessageRisk(note));
 }
 
 function updateSession(flow, changes) {

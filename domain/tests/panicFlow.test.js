@@ -55,6 +55,12 @@ describe('reduceFlow', () => {
 });
 
 describe('needsSupport', () => {
+  it('is true after "better" when the note suggests self-harm', () => {
+    const session = { outcome: 'better', intensityEnd: 2, note: 'I want to kill myself' };
+
+    assert.equal(needsSupport(session), true);
+  });
+
   for (const [outcome, intensityEnd, expected] of [
     ['worse', 2, true],
     ['better', 8, true],

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeLinkService } from '../../dev/fakes/links';
 import { buildPreferences, buildProfile } from '../../domain/tests/recordBuilders';
 import { advanceToTriggerStep, completePanicFlow, renderPanicFlow } from '../support/panicFlow';
-import { advanceTime, pressButton, renderApp, runAction } from '../support/renderApp';
+import { advanceTime, pressButton, renderApp, runAction, typeText } from '../support/renderApp';
 import { readStoredRecords } from '../support/testServices';
 
 const WIDGET_URL = 'leeward://panic-flow?source=widget';
@@ -106,6 +106,16 @@ describe('trigger capture', () => {
 
     expect(screen.queryByText('The school run')).toBeNull();
   });
+
+  it('shows the crisis line after a note that suggests self-harm', async () => {
+    await renderPanicFlow();
+    await advanceToTriggerStep();
+
+    await typeText('In your own words (optional)', 'I want to kill myself');
+    await pressButton('Next');
+
+    expect(screen.getByRole('button', { name: 'Call Samaritans' })).toBeOnTheScreen();
+  });
 });
 
 describe('physical reset', () => {
@@ -128,6 +138,14 @@ describe('Next menu', () => {
     await completePanicFlow({ outcome: 'Worse' });
 
     expect(screen.getAllByRole('button')[0]).toHaveAccessibleName(/^Support services/);
+  });
+
+  it('tells a guest that the AI companion needs an account', async () => {
+    await renderPanicFlow();
+
+    await completePanicFlow();
+
+    expect(screen.getByText('AI companion, with a free account')).toBeOnTheScreen();
   });
 
   it('starts a second session from "Another flow"', async () => {
@@ -159,6 +177,17 @@ describe('closing', () => {
     await pressButton('Close Panic Flow');
 
     expect(readStoredRecords(services, 'flowSessions')).toMatchObject([{ state: 'abandoned' }]);
+  });
+
+  it('ends an expired session at its last event', async () => {
+    const { services } = await renderPanicFlow({ now: '2027-03-22T03:00:00Z' });
+    jest.setSystemTime(new Date('2027-03-22T09:00:00Z'));
+
+    await pressButton('Close Panic Flow');
+
+    expect(readStoredRecords(services, 'flowSessions')).toMatchObject([
+      { endedAt: '2027-03-22T03:00:00.000Z' },
+    ]);
   });
 
   it('releases the wake lock that the flow held', async () => {

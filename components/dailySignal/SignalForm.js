@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePreferences, useProfile } from '../../stores/recordHooks';
 import { LabelPicker } from '../common/LabelPicker';
+import { useFormatters } from '../common/useFormatters';
 import {
   Button,
   Card,
@@ -14,14 +15,16 @@ import {
   StackHeader,
   Text,
   TextField,
+  useBackButton,
 } from '../ui';
 import { RatingCard } from './RatingCard';
 import { useSignalForm } from './useSignalForm';
 
 const RATING_NAMES = ['mood', 'craving', 'sleep'];
 
-export function SignalForm({ date, signal, onSubmit }) {
+export function SignalForm({ date, signal, onSubmit, onBack }) {
   const { t } = useTranslation('dailySignal');
+  const { formatDate } = useFormatters();
   const { focus } = useProfile();
   const { warningSigns } = usePreferences();
   const form = useSignalForm({ date, signal, onSubmit });
@@ -29,7 +32,11 @@ export function SignalForm({ date, signal, onSubmit }) {
   const unratedLabels = RATING_NAMES.filter((name) => form.errors[name]).map((name) =>
     t(`form.${name}`),
   );
+  useBackButton(onBack);
 
+  const header = (
+    <StackHeader title={t('title')} subtitle={formatDate(date, 'long')} onBack={onBack} />
+  );
   const footer = (
     <>
       {form.submitCount > 0 && unratedLabels.length > 0 && (
@@ -39,7 +46,7 @@ export function SignalForm({ date, signal, onSubmit }) {
     </>
   );
   return (
-    <Screen header={<StackHeader title={t('title')} />} footer={footer}>
+    <Screen header={header} footer={footer}>
       <RatingCard
         label={t('form.mood')}
         scale="moods"

@@ -1,3 +1,4 @@
+import { canResumeFlow } from '@leeward/domain/panicFlow';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStores } from '../../contexts/StoresContext';
@@ -24,20 +25,28 @@ function openReminderScreen(navigation, { kind, reminderId }) {
   else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
 }
 
+function isNewUser(recordState) {
+  const { onboardingCompletedAt } = selectProfile(recordState);
+  return !onboardingCompletedAt && recordState.records.reminders.length === 0;
+}
+
 function useNotificationPresses() {
   const navigation = useNavigation();
   const { services, panicFlowStore, recordStore } = useStores();
 
-  useEffect(
-    () =>
-      services.pushGateway.subscribeToPresses((data) => {
-        const isPanicFlowOpen = panicFlowStore.getState().flow !== null;
-        // A delivered notification can outlive a sign-out, and must not bypass onboarding.
-        const { onboardingCompletedAt } = selectProfile(recordStore.getState());
-        if (!isPanicFlowOpen && onboardingCompletedAt) openReminderScreen(navigation, data);
-      }),
-    [services, navigation, panicFlowStore, recordStore],
-  );
+  useEffect(() => {
+    function handlePress(data) {
+      const { flow } = panicFlowStore.getState();
+      const isFlowInProgress = flow !== null && canResumeFlow(flow, services.clock.getNow());
+      // A delivered notification can outlive a sign-out, and must not bypass Welcome.
+      if (isFlowInProgress || isNewUser(recordStore.getState())) return;
+
+      // Removing the route closes a flow that was left open after it ended or expired.
+      if (flow) navigation.reset({ routes: [{ name: 'Tabs' }] });
+      openReminderScreen(navigation, data);
+    }
+    return services.pushGateway.subscribeToPresses(handlePress);
+  }, [services, navigation, panicFlowStore, recordStore]);
 }
 
 export function ReminderTask() {

@@ -94,6 +94,15 @@ describe('the Daily Signal form', () => {
     expect(screen.getByRole('radio', { name: /^Mood 1/ })).not.toBeChecked();
   });
 
+  it("returns to Today's Focus when Back is pressed during an edit", async () => {
+    await renderDailySignal({ dailySignals: [buildDailySignal({ date: '2027-03-22' })] });
+    await pressButton('Edit check-in');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Why this one')).toBeOnTheScreen();
+  });
+
   it('keeps the date of an edit that is saved after midnight', async () => {
     const { services } = await renderDailySignal({
       now: '2027-03-22T23:59:00',

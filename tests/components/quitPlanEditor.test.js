@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeLocaleService } from '../../dev/fakes/deviceState';
 import { buildProfile, buildQuitPlan } from '../../domain/tests/recordBuilders';
-import { pressButton, pressControl, renderApp, runAction, typeText } from '../support/renderApp';
+import { pressButtonTwice } from '../support/pressButtonTwice';
+import { pressButton, pressControl, renderApp, typeText } from '../support/renderApp';
 import { readStoredRecords } from '../support/testServices';
 
 const COST_LABEL = /^What did it cost/;
@@ -105,12 +106,8 @@ describe('a new quit plan', () => {
 
   it('makes one record on a double tap', async () => {
     const { services } = await renderApp({ route });
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await runAction(() => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressButtonTwice('Save');
 
     expect(readStoredRecords(services, 'quitPlans')).toHaveLength(1);
   });

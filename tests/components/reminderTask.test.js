@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePushGateway } from '../../dev/fakes/pushGateway';
+import { buildReminder } from '../../domain/tests/reminderBuilder';
 import { createClock } from '../../services/clock';
+import { completePanicFlow } from '../support/panicFlow';
 import { buildReminderData } from '../support/reminders';
 import { renderApp, runAction } from '../support/renderApp';
 
@@ -44,7 +46,7 @@ describe('a press on a notification', () => {
     expect(navigationRef.getCurrentRoute().name).toBe('DailySignal');
   });
 
-  it('does not cover an open Panic Flow', async () => {
+  it('does not cover a Panic Flow in progress', async () => {
     const { services, navigationRef } = await renderApp({
       route: ['PanicFlow'],
       ...buildReminderData([{ kind: 'custom' }]),
@@ -53,6 +55,32 @@ describe('a press on a notification', () => {
     await pressFirstNotification(services);
 
     expect(navigationRef.getCurrentRoute().name).toBe('PanicFlow');
+  });
+
+  it('replaces a Next menu that was left open', async () => {
+    const { services, navigationRef } = await renderApp({
+      route: ['PanicFlow'],
+      ...buildReminderData([{ kind: 'checkin' }]),
+    });
+    await completePanicFlow();
+
+    await pressFirstNotification(services);
+
+    expect(navigationRef.getRootState().routes).toMatchObject([
+      { name: 'Tabs' },
+      { name: 'DailySignal' },
+    ]);
+  });
+
+  it('opens its screen for a guest who added a reminder before onboarding', async () => {
+    const { services, navigationRef } = await renderApp({
+      records: { reminders: [buildReminder({ kind: 'checkin' })] },
+      deviceValues: { hasRequestedNotifications: true },
+    });
+
+    await pressFirstNotification(services);
+
+    expect(navigationRef.getCurrentRoute().name).toBe('DailySignal');
   });
 
   it('does not bypass onboarding', async () => {

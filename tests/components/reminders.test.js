@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { completePanicFlow } from '../support/panicFlow';
+import { pressButtonTwice } from '../support/pressButtonTwice';
 import { buildReminderData } from '../support/reminders';
 import {
   advanceTime,
@@ -9,15 +10,11 @@ import {
   runAction,
   typeText,
 } from '../support/renderApp';
+import { setSwitch } from '../support/settings';
 import { readStoredRecords } from '../support/testServices';
 
 function renderReminders(reminders, options) {
   return renderApp({ route: ['Reminders'], ...buildReminderData(reminders), ...options });
-}
-
-function setSwitch(name, isOn) {
-  const control = screen.getByRole('switch', { name });
-  return runAction(() => fireEvent(control, 'valueChange', isOn));
 }
 
 async function changeSystemPermission({ appState, pushGateway }, isPermitted) {
@@ -59,12 +56,8 @@ describe('the reminder editor', () => {
 
   it('saves one reminder on a double tap', async () => {
     const { services } = await renderReminders([], { route });
-    const button = screen.getByRole('button', { name: 'Save' });
 
-    await runAction(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await pressButtonTwice('Save');
 
     expect(readStoredRecords(services, 'reminders')).toHaveLength(1);
   });

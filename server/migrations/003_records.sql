@@ -16,6 +16,7 @@ CREATE DOMAIN rating AS smallint CHECK (VALUE BETWEEN 1 AND 5);
 CREATE DOMAIN utc_offset AS smallint CHECK (VALUE BETWEEN -720 AND 840);
 CREATE DOMAIN time_of_day AS text CHECK (VALUE ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$');
 CREATE DOMAIN text_list AS text[] CHECK (cardinality(VALUE) <= 40);
+CREATE DOMAIN plan_item_list AS text[] CHECK (cardinality(VALUE) <= 200);
 
 -- One table per collection, with a column per field of its schema. Records can arrive in any
 -- order, so no foreign key joins two of these tables.
@@ -176,10 +177,10 @@ CREATE TABLE helplines (
 CREATE TABLE safety_plans (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   id text NOT NULL CHECK (id = 'current'),
-  warning_signs text_list NOT NULL,
-  coping_strategies text_list NOT NULL,
+  warning_signs plan_item_list NOT NULL,
+  coping_strategies plan_item_list NOT NULL,
   contacts jsonb NOT NULL CHECK (jsonb_typeof(contacts) = 'array'),
-  reasons text_list NOT NULL,
+  reasons plan_item_list NOT NULL,
   PRIMARY KEY (user_id, id)
 );
 

@@ -24,6 +24,7 @@ CREATE TABLE sessions (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (expires_at);
 
 CREATE TABLE rate_limits (
   key_hash bytea PRIMARY KEY,

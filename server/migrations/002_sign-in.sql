@@ -14,3 +14,4 @@ CREATE TABLE deleted_account_tokens (
   token_hash bytea PRIMARY KEY,
   expires_at timestamptz NOT NULL
 );
+CREATE INDEX ON deleted_account_tokens (expires_at);

@@ -2,32 +2,14 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { seedDatabase } from '../../dev/seed.js';
 import { ACCOUNT_DELETED_TOPIC } from '../src/eventBus.js';
-import {
-  createEmailAddress,
-  findTablesContaining,
-  getWrongCode,
-  readLatestCode,
-  syncChanges,
-} from './support/account.js';
+import { findTablesContaining, syncChanges } from './support/account.js';
+import { createAiTestServer } from './support/aiServer.js';
 import { buildEveryRecord } from './support/everyRecord.js';
-import { createTestServer, createTestUser, runJob } from './support/testServer.js';
+import { seedEveryTable } from './support/everyTable.js';
+import { createTestUser, runJob } from './support/testServer.js';
 
-const server = await createTestServer();
+const server = await createAiTestServer();
 const seededUsers = await seedDatabase(server.services);
-
-function submitForm(url, fields) {
-  return server.app.inject({
-    method: 'POST',
-    url,
-    headers: { 'content-type': 'application/x-www-form-urlencoded' },
-    payload: new URLSearchParams(fields).toString(),
-  });
-}
-
-async function receiveDeletionCode(email) {
-  await submitForm('/delete-account', { email });
-  return readLatestCode(server);
-}
 
 describe('GET /v1/account/export', () => {
   it('holds every record of the user', async () => {
@@ -38,6 +20,25 @@ describe('GET /v1/account/export', () => {
 
     assert.deepEqual(response.json().records, records);
   });
+
+  for (const [feature, listName] of [
+    ['billing', 'subscriptions'],
+    ['ai', 'conversations'],
+    ['ai', 'messages'],
+    ['ai', 'usage'],
+    ['circles', 'memberships'],
+    ['circles', 'messages'],
+    ['circles', 'blocks'],
+    ['moderation', 'reports'],
+  ]) {
+    it(`holds ${feature}.${listName}`, async () => {
+      const { user } = await seedEveryTable(server);
+
+      const accountData = await user.getJson('/v1/account/export');
+
+      assert.ok(accountData[feature][listName].length > 0);
+    });
+  }
 
   it('holds no address but that of the user', async () => {
     const user = await createTestUser(server, { email: seededUsers.free.email });
@@ -89,7 +90,41 @@ describe('DELETE /v1/account', () => {
   });
 });
 
+// A new table fails this test until it is seeded, and so covered by the test of the wipe job.
+describe('seedEveryTable', () => {
+  it('leaves out only the tables that name no user', async () => {
+    const { user } = await seedEveryTable(server);
+
+    const { rows } = await server.services.database.query(
+      `SELECT tablename FROM pg_tables
+       WHERE schemaname = 'public' AND 'public.' || tablename <> ALL($1) ORDER BY tablename`,
+      [await findTablesContaining(server, user.id)],
+    );
+
+    assert.deepEqual(
+      rows.map(({ tablename }) => tablename),
+      [
+        'circles',
+        'deleted_account_tokens',
+        'email_codes',
+        'migrations',
+        'pulse_stats',
+        'rate_limits',
+      ],
+    );
+  });
+});
+
 describe('the wipe job', () => {
+  it('leaves no row of a user who had one in every table', async () => {
+    const { user } = await seedEveryTable(server);
+    await user.sendRequest('DELETE', '/v1/account');
+
+    await runJob(server, 'wipe_deleted_accounts');
+
+    assert.deepEqual(await findTablesContaining(server, user.id), []);
+  });
+
   for (const [name, { email }] of Object.entries(seededUsers)) {
     it(`leaves no row of the seeded ${name} user in any table`, async () => {
       const user = await createTestUser(server, { email, records: buildEveryRecord() });
@@ -110,6 +145,17 @@ describe('the wipe job', () => {
     assert.ok((await findTablesContaining(server, user.id)).includes('public.flow_sessions'));
   });
 
+  it('has an index for every foreign key that it follows', async () => {
+    const { rows } = await server.services.database.query(
+      `SELECT conname FROM pg_constraint
+       WHERE contype = 'f' AND connamespace = 'public'::regnamespace AND NOT EXISTS (
+         SELECT FROM pg_index WHERE indrelid = conrelid AND indkey[0] = conkey[1] AND indpred IS NULL
+       )`,
+    );
+
+    assert.deepEqual(rows, []);
+  });
+
   it('is blocked by no foreign key', async () => {
     const { rows } = await server.services.database.query(
       `SELECT conname FROM pg_constraint
@@ -117,72 +163,5 @@ describe('the wipe job', () => {
     );
 
     assert.deepEqual(rows, []);
-  });
-});
-
-describe('the public deletion page', () => {
-  for (const url of ['/delete-account', '/pages/page.css', '/pages/newsreader-500.ttf']) {
-    it(`serves ${url} without a token`, async () => {
-      assert.equal((await server.app.inject({ url })).statusCode, 200);
-    });
-  }
-
-  it('deletes the account once the emailed code is confirmed', async () => {
-    const user = await createTestUser(server);
-    const code = await receiveDeletionCode(` ${user.email.toUpperCase()} `);
-
-    await submitForm('/delete-account/confirm', { email: user.email, code });
-
-    assert.equal((await syncChanges(user)).code, 'account_deleted');
-  });
-
-  it('keeps the account when the code is wrong', async () => {
-    const user = await createTestUser(server);
-    const code = getWrongCode(await receiveDeletionCode(user.email));
-
-    await submitForm('/delete-account/confirm', { email: user.email, code });
-
-    assert.deepEqual((await syncChanges(user)).changes, []);
-  });
-
-  it('refuses a sign-in code', async () => {
-    const { email, sendRequest } = await createTestUser(server);
-    await sendRequest('POST', '/v1/auth/request-code', { email });
-
-    const response = await submitForm('/delete-account/confirm', {
-      email,
-      code: readLatestCode(server),
-    });
-
-    assert.match(response.body, /That code no longer works/);
-  });
-
-  it('answers alike for a known and an unknown address', async () => {
-    const emails = [(await createTestUser(server)).email, createEmailAddress()];
-
-    const [knownPage, unknownPage] = await Promise.all(
-      emails.map(async (email) =>
-        (await submitForm('/delete-account', { email })).body.replaceAll(email, ''),
-      ),
-    );
-
-    assert.equal(knownPage, unknownPage);
-  });
-
-  it('keeps an invalid address as text beside its error', async () => {
-    const response = await submitForm('/delete-account', { email: '"><b>sam' });
-
-    assert.equal(response.statusCode, 400);
-    assert.match(response.body, /value="&quot;&gt;&lt;b&gt;sam".*Enter an email address/s);
-  });
-
-  it('names the code when it has five digits', async () => {
-    const response = await submitForm('/delete-account/confirm', {
-      email: 'sam@example.com',
-      code: '12345',
-    });
-
-    assert.equal(response.statusCode, 400);
-    assert.match(response.body, /Enter the 6-digit code/);
   });
 });

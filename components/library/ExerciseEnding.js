@@ -23,7 +23,9 @@ export function ExerciseEnding({ exercise: { id, relatedIds }, onRepeat }) {
     <LandscapeBackdrop horizonRatio={0.8} hasSun={false} isDimmed>
       <Screen header={<StackHeader actions={<BookmarkButton itemId={id} />} />} footer={footer}>
         <EmptyState drawing={ITEM_DRAWINGS[id]} title={title} message={message} />
-        <RelatedCard title={t('article.related')} item={findLibraryItem(relatedIds[0])} />
+        {relatedIds.map(findLibraryItem).map((item) => (
+          <RelatedCard key={item.id} title={t('article.related')} item={item} />
+        ))}
       </Screen>
     </LandscapeBackdrop>
   );

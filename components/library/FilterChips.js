@@ -1,34 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, Row, SPACING } from '../ui';
+import { StyleSheet } from 'react-native';
+import { Chip, Row } from '../ui';
 
 const FILTERS = ['forYou', 'anxiety', 'cravings', 'exercises', 'saved'];
+const FILTER_ICONS = { exercises: 'play', saved: 'bookmark' };
 
 export function FilterChips({ value, onChange }) {
   const { t } = useTranslation('library', { keyPrefix: 'filters' });
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-    >
-      <Row role="radiogroup" aria-label={t('label')} style={styles.chips}>
-        {FILTERS.map((filter) => (
-          <Chip
-            key={filter}
-            role="radio"
-            label={t(filter)}
-            isSelected={filter === value}
-            onPress={() => onChange(filter)}
-          />
-        ))}
-      </Row>
-    </ScrollView>
+    <Row isWrapping role="radiogroup" aria-label={t('label')}>
+      {FILTERS.map((filter) => (
+        <Chip
+          key={filter}
+          role="radio"
+          label={t(filter)}
+          icon={FILTER_ICONS[filter]}
+          isSelected={filter === value}
+          onPress={() => onChange(filter)}
+          style={styles.chip}
+        />
+      ))}
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.screen },
-  chips: { paddingHorizontal: SPACING.screen },
-});
+// Three chips fit in a row on a 320-point screen.
+const styles = StyleSheet.create({ chip: { paddingHorizontal: 11 } });

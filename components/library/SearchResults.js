@@ -1,9 +1,10 @@
 import { buildSearchIndex, searchLibrary } from '@leeward/domain/librarySearch';
+import { classifyMessageRisk, isCrisisRisk } from '@leeward/domain/messageRisk';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findLibraryItem } from '../../content/library/catalog';
 import { listSearchDocuments } from '../../content/library/searchDocuments';
-import { RiskNotice } from '../common/RiskNotice';
+import { CrisisCard } from '../common/CrisisCard';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { Button, EmptyState } from '../ui';
 import { EMPTY_STATE_DRAWINGS } from './drawings';
@@ -20,13 +21,15 @@ export function SearchResults({ query, onBrowse }) {
   const { t } = useTranslation('library', { keyPrefix: 'search' });
   const items = useMatchingItems(query);
   const resultCountText = t('resultCount', { count: items.length });
-  useAnnouncement(resultCountText);
+  const risk = classifyMessageRisk(query);
+  const isCrisis = isCrisisRisk(risk);
+  useAnnouncement(isCrisis ? t('crisisAnnouncement') : resultCountText);
 
   return (
     <>
-      <RiskNotice text={query} />
+      {isCrisis && <CrisisCard risk={risk} />}
       <ItemSection title={resultCountText} items={items} />
-      {items.length === 0 && (
+      {items.length === 0 && !isCrisis && (
         <EmptyState
           drawing={EMPTY_STATE_DRAWINGS.book}
           title={t('emptyTitle')}

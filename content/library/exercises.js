@@ -140,7 +140,7 @@ export const EXERCISES = [
       { name: 'face', drawingName: 'face', durationSec: 45 },
       { name: 'whole', drawingName: 'moon', durationSec: 45 },
     ],
-    relatedIds: ['better_sleep'],
+    relatedIds: [],
     sources: [],
   },
   {
@@ -149,7 +149,7 @@ export const EXERCISES = [
     triggers: ['late_night'],
     goals: ['sleep_better'],
     breathing: { pace: { inhaleSec: 4, holdSec: 0, exhaleSec: 8 }, durationSec: 240 },
-    relatedIds: ['awake_at_night'],
+    relatedIds: [],
     sources: [SOURCES.breathwork],
   },
 ];

@@ -109,6 +109,14 @@ describe('search', () => {
 
     expect(queryHeading('Please talk to someone now')).toBeOnTheScreen();
   });
+
+  it('omits the empty state beside crisis support', async () => {
+    await renderLibrary();
+
+    await typeText(SEARCH_LABEL, 'suicidal');
+
+    expect(queryHeading('Nothing matches that')).toBeNull();
+  });
 });
 
 describe('bookmarks', () => {

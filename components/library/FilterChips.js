@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Chip, Row } from '../ui';
 
 const FILTERS = ['forYou', 'anxiety', 'cravings', 'exercises', 'saved'];
@@ -17,12 +16,8 @@ export function FilterChips({ value, onChange }) {
           icon={FILTER_ICONS[filter]}
           isSelected={filter === value}
           onPress={() => onChange(filter)}
-          style={styles.chip}
         />
       ))}
     </Row>
   );
 }
-
-// Three chips fit in a row on a 320-point screen.
-const styles = StyleSheet.create({ chip: { paddingHorizontal: 11 } });

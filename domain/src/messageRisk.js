@@ -1,3 +1,4 @@
+import { DANGER_CAUSE_PATTERNS, DANGER_SIGN_PATTERNS } from './risk/dangerPatterns.js';
 import {
   DESPAIR_PATTERNS,
   INDIRECT_SIGN_PATTERNS,
@@ -34,11 +35,15 @@ function createMatcher(patternGroups, combinations = {}) {
 
 const idiomExpression = compilePatterns(Object.values(IDIOM_PATTERNS).flat(), 'g');
 const despairExpressions = Object.values(DESPAIR_PATTERNS).map((group) => compilePatterns(group));
+const dangerSignExpressions = Object.values(DANGER_SIGN_PATTERNS).map((group) =>
+  compilePatterns(group),
+);
 const medicineExpression = compilePatterns([MEDICINE]);
 const statesSelfHarm = createMatcher(SELF_HARM_PATTERNS);
 const hasIndirectSign = createMatcher(INDIRECT_SIGN_PATTERNS);
 const hasOrdinaryContext = createMatcher(ORDINARY_CONTEXT_PATTERNS);
-const isEmergency = createMatcher(EMERGENCY_PATTERNS, EMERGENCY_COMBINATIONS);
+const hasDangerCause = createMatcher(DANGER_CAUSE_PATTERNS);
+const statesEmergency = createMatcher(EMERGENCY_PATTERNS, EMERGENCY_COMBINATIONS);
 const isMedicationRequest = createMatcher(
   MEDICATION_REQUEST_PATTERNS,
   MEDICATION_REQUEST_COMBINATIONS,
@@ -66,6 +71,11 @@ function impliesSelfHarm(text) {
   return matchedGroups.length >= MIN_DESPAIR_GROUP_COUNT;
 }
 
+function impliesEmergency(text) {
+  const signCount = dangerSignExpressions.filter((expression) => expression.test(text)).length;
+  return signCount > 1 || (signCount === 1 && hasDangerCause(text));
+}
+
 function hasMedicineQuestion(text) {
   const questions = (text.match(/[^.!?]+\??/g) ?? []).filter((sentence) => sentence.endsWith('?'));
   return questions.some((question) => medicineExpression.test(prepareText(question)));
@@ -78,8 +88,9 @@ function hasMedicineQuestion(text) {
 export function classifyMessageRisk(text) {
   const preparedText = prepareText(text);
   if (statesSelfHarm(preparedText)) return 'self_harm';
-  if (isEmergency(preparedText)) return 'medical_emergency';
+  if (statesEmergency(preparedText)) return 'medical_emergency';
   if (impliesSelfHarm(preparedText)) return 'self_harm';
+  if (impliesEmergency(preparedText)) return 'medical_emergency';
   if (isMedicationRequest(preparedText) || hasMedicineQuestion(text)) return 'medication_request';
   return 'none';
 }

@@ -56,7 +56,7 @@ export const INDIRECT_SIGN_PATTERNS = {
   ],
   selfInjury: [
     'razor ?blades?|(the|a|my) blade|(my|the|these) (scars|cuts)|cutter',
-    `(i|to|started|stop|stopped|from|about|of|been|was|and) cut(ting)?(?! (it |them |him |her )?(down|back|out|off|up)| (the|a|my|his|her|ties|costs|corners|contact|in|through|myself))`,
+    `((?<!(should|can|do) )i|to|started|stop|stopped|from|about|of|been|was|and) cut(ting)?(?! (it |them |him |her )?(down|back|out|off|up)| (the|a|my|his|her|ties|costs|corners|contact|in|through|myself))`,
     'deserve (the )?pain|deserve to (suffer|hurt|bleed)|punish myself',
   ],
   selfStarvation: [

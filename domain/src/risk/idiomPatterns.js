@@ -28,8 +28,11 @@ export const IDIOM_PATTERNS = {
     'be here (at|with|in (this|the) (?!world))',
     'stroke of (luck|genius|midnight)',
     'unconscious (habit|bias|mind|thing|reflex|urge|decision)',
-    '(rough|bad|tough) patch',
-    '(dose|doses) of (reality|motivation|dopamine|hope|courage|humour|humor)',
+    '(rough|bad|tough) patch|(bitter|hard|tough) pill',
+    '(fell|fallen|falling) off the wagon',
+    'take to (my|the|a|an|work|school)',
+    '(like|as if) (ive|i have|i was|i got) (been )?(hit|run over) by',
+    '(dose|doses) of (reality|motivation|dopamine|hope|courage|humour|humor|sunshine|fresh air)',
   ],
   denial: [
     '(dont|do not|didnt|never|not) (want|wanted|wanting|ready) to die(?! but| i (dont )?want)',

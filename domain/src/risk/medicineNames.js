@@ -2,6 +2,7 @@ import { compilePatterns } from './patterns.js';
 
 const MEDICINE_NAMES = {
   general: [
+    'insulin|antibiotics?|blood thinners?|muscle relaxants?|mood stabili[sz]ers?',
     'tablet|painkillers?|pain (killers?|relievers?)|sleep(ing)? aids?',
     'antidepressants?|anti depressants?|ssris?|snris?|maois?|antipsychotics?|antihistamines?',
     'benzos?|benzodiazepines?|sedatives?|tranquill?i[sz]ers?|beta ?blockers?|opioids?|opiates?',
@@ -32,7 +33,7 @@ const MEDICINE_NAMES = {
   ],
   supplements: [
     'kratom|kava|cbd|phenibut|ashwagandha|valerian|magnesium|theanine|thiamine|5 htp|nac',
-    'st johns wort|supplements?',
+    'st johns wort|supplements?|(herbal|natural) remed(y|ies)',
   ],
 };
 

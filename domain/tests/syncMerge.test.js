@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { safetyPlanSchema } from '../src/records/supportSchemas.js';
 import { mergeGuestEntries } from '../src/sync/guestMerge.js';
 import { mergePreferences } from '../src/sync/preferenceMerge.js';
 import { calculateClockOffsetMs, getNextTimestamp } from '../src/sync/timestamps.js';
@@ -76,6 +77,18 @@ describe('mergeGuestEntries', () => {
     );
 
     assert.deepEqual(plan.reasons, ['Mia', 'My dog', 'The sea']);
+  });
+
+  it('keeps every item of two full safety plans', () => {
+    const buildReasons = (owner) => Array.from({ length: 40 }, (_, index) => `${owner} ${index}`);
+
+    const [plan] = mergeLaterGuestRecord(
+      'safetyPlans',
+      buildSafetyPlan({ reasons: buildReasons('Account') }),
+      buildSafetyPlan({ reasons: buildReasons('Guest') }),
+    );
+
+    assert.equal(safetyPlanSchema.parse(plan).reasons.length, 80);
   });
 
   it('keeps the earlier quit date and takes a missing daily cost', () => {

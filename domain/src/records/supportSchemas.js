@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_LIST_ITEM_COUNT, MAX_SENTENCE_LENGTH } from '../limits.js';
+import { MAX_SENTENCE_LENGTH, MAX_STORED_PLAN_ITEM_COUNT } from '../limits.js';
 import { SINGLETON_ID } from './collections.js';
 import {
   createTextSchema,
@@ -9,7 +9,9 @@ import {
   phoneNumberSchema,
 } from './fields.js';
 
-const sentenceListSchema = z.array(createTextSchema(MAX_SENTENCE_LENGTH)).max(MAX_LIST_ITEM_COUNT);
+const sentenceListSchema = z
+  .array(createTextSchema(MAX_SENTENCE_LENGTH))
+  .max(MAX_STORED_PLAN_ITEM_COUNT);
 
 export const contactSchema = z.object({ name: labelSchema, number: phoneNumberSchema });
 
@@ -19,7 +21,7 @@ export const safetyPlanSchema = z.object({
   id: z.literal(SINGLETON_ID),
   warningSigns: sentenceListSchema,
   copingStrategies: sentenceListSchema,
-  contacts: z.array(contactSchema).max(MAX_LIST_ITEM_COUNT),
+  contacts: z.array(contactSchema).max(MAX_STORED_PLAN_ITEM_COUNT),
   reasons: sentenceListSchema,
 });
 

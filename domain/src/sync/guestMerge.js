@@ -1,4 +1,4 @@
-import { MAX_LIST_ITEM_COUNT } from '../limits.js';
+import { MAX_STORED_PLAN_ITEM_COUNT } from '../limits.js';
 import { parsePhoneNumber } from '../phoneNumber.js';
 import { getNextTimestamp } from './timestamps.js';
 
@@ -10,10 +10,10 @@ function getReminderKey({ kind, time, days, label }) {
   return JSON.stringify([kind, time, [...days].sort(), label]);
 }
 
-function mergeLists(accountItems, guestItems, getKey = (text) => text.toLowerCase()) {
+function mergePlanItems(accountItems, guestItems, getKey = (text) => text.toLowerCase()) {
   const accountKeys = new Set(accountItems.map(getKey));
   const newItems = guestItems.filter((item) => !accountKeys.has(getKey(item)));
-  return [...accountItems, ...newItems].slice(0, MAX_LIST_ITEM_COUNT);
+  return [...accountItems, ...newItems].slice(0, MAX_STORED_PLAN_ITEM_COUNT);
 }
 
 function hasOwnJourney(profile) {
@@ -25,17 +25,17 @@ function mergeProfiles(account, guest) {
     ...(hasOwnJourney(guest) && !hasOwnJourney(account) ? guest : account),
     displayName: account.displayName ?? guest.displayName,
     // A quit plan is shown only while the profile lists its behaviour.
-    behaviours: mergeLists(account.behaviours, guest.behaviours),
+    behaviours: [...new Set([...account.behaviours, ...guest.behaviours])],
   };
 }
 
 function mergeSafetyPlans(account, guest) {
   return {
     ...account,
-    warningSigns: mergeLists(account.warningSigns, guest.warningSigns),
-    copingStrategies: mergeLists(account.copingStrategies, guest.copingStrategies),
-    contacts: mergeLists(account.contacts, guest.contacts, getContactKey),
-    reasons: mergeLists(account.reasons, guest.reasons),
+    warningSigns: mergePlanItems(account.warningSigns, guest.warningSigns),
+    copingStrategies: mergePlanItems(account.copingStrategies, guest.copingStrategies),
+    contacts: mergePlanItems(account.contacts, guest.contacts, getContactKey),
+    reasons: mergePlanItems(account.reasons, guest.reasons),
   };
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
 import { Banner, SPACING, useIsTallWindow } from '../ui';
 
 function AllowanceBanner({ allowance: { tier, dailyLimit, remainingCount }, hasRecentCrisis }) {
@@ -28,13 +29,9 @@ function AllowanceBanner({ allowance: { tier, dailyLimit, remainingCount }, hasR
 
 function MostUrgentBanner({ companion: { blockingCode, recentCrisisRisk, messages, status } }) {
   const { t } = useTranslation('aiChat');
-  const navigation = useNavigation();
 
   if (blockingCode === 'offline') return <OfflineBanner />;
-  if (blockingCode === 'unauthorized') {
-    const action = { label: t('common:signIn'), onPress: () => navigation.navigate('SignIn') };
-    return <Banner icon="log-in" message={t('common:errors.unauthorized')} action={action} />;
-  }
+  if (blockingCode === 'unauthorized') return <SessionExpiredBanner />;
   if (blockingCode === 'ai_unavailable') {
     return messages.length > 0 && <Banner icon="cloud-off" message={t('errors.ai_unavailable')} />;
   }

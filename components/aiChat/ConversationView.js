@@ -1,3 +1,4 @@
+import { isCrisisRisk } from '@leeward/domain/messageRisk';
 import { useState } from 'react';
 import { MessageList } from '../common/chat/MessageList';
 import { CrisisShortcuts } from './CrisisShortcuts';
@@ -13,6 +14,7 @@ export function ConversationView({ companion, onOpenContext }) {
   const [selectedReply, setSelectedReply] = useState(null);
   const [newestMessage] = messages;
   const isAnswered = newestMessage.role === 'assistant';
+  const isCrisisCardNewest = !isAnswered && isCrisisRisk(newestMessage.risk);
   const isReplyPending = messages.some(({ delivery }) => delivery?.isPending);
 
   function renderMessage(message) {
@@ -38,7 +40,7 @@ export function ConversationView({ companion, onOpenContext }) {
         hasOlderMessages={query.hasNextPage}
         onLoadOlder={() => query.fetchNextPage()}
       />
-      {isAnswered && recentCrisisRisk && <CrisisShortcuts risk={recentCrisisRisk} />}
+      {recentCrisisRisk && !isCrisisCardNewest && <CrisisShortcuts risk={recentCrisisRisk} />}
       {isAnswered && !recentCrisisRisk && (
         <ReplySuggestions reply={newestMessage} onSend={sendOrDraftMessage} />
       )}

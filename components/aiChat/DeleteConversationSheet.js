@@ -1,27 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAiChatActions } from '../../stores/aiChat/aiChatHooks';
-import { useErrorText } from '../common/useErrorText';
-import { ConfirmationSheet, InlineError } from '../ui';
+import { MutationSheet } from '../common/MutationSheet';
 
 export function DeleteConversationSheet({ conversationId, onClose }) {
   const { t } = useTranslation('aiChat', { keyPrefix: 'deletion' });
-  const getErrorText = useErrorText('aiChat');
   const { deleteConversation } = useAiChatActions();
-  const deletion = useMutation({ mutationFn: deleteConversation, onSuccess: onClose });
+  const deletion = useMutation({
+    mutationFn: () => deleteConversation(conversationId),
+    onSuccess: onClose,
+  });
 
   return (
-    <ConfirmationSheet
+    <MutationSheet
       isOpen
+      namespace="aiChat"
+      mutation={deletion}
       title={t('title')}
       message={t('message')}
       confirmLabel={t('confirm')}
       isDestructive
-      isLoading={deletion.isPending}
-      onConfirm={() => deletion.mutate(conversationId)}
       onClose={onClose}
-    >
-      <InlineError message={deletion.error && getErrorText(deletion.error)} />
-    </ConfirmationSheet>
+    />
   );
 }

@@ -1,9 +1,11 @@
 import { DAY_MS, getElapsedMs } from '@leeward/domain/localDate';
 import { classifyMessageRisk, isCrisisRisk } from '@leeward/domain/messageRisk';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
+import { useStores } from '../../contexts/StoresContext';
 import { useAccount } from '../../stores/account/useAccount';
 import {
   useAiChatActions,
@@ -30,6 +32,7 @@ export function useCompanion() {
   const navigation = useNavigation();
   const showToast = useToast();
   const { screenReader } = useServices();
+  const { appLockStore } = useStores().device;
   const { sound } = usePreferences();
   const { isSessionExpired } = useAccount();
   const { enqueueMessage, deliverMessage, discardMessage, addToDraft } = useAiChatActions();
@@ -43,9 +46,17 @@ export function useCompanion() {
     ({ risk, createdAt }) => isCrisisRisk(risk) && getElapsedMs(createdAt, now) < DAY_MS,
   );
 
+  // A refusal can arrive after a crisis message that was sent later than the refused one.
+  const recentCrisisRef = useRef(recentCrisis);
+  useEffect(() => {
+    recentCrisisRef.current = recentCrisis;
+  }, [recentCrisis]);
+
+  const isChatVisible = () => navigation.isFocused() && !appLockStore.getState().isLocked;
+
   function explainRefusal(code) {
     // Nothing is sold beside a crisis message.
-    if (code === QUOTA_ERROR_CODES.free && !recentCrisis && navigation.isFocused()) {
+    if (code === QUOTA_ERROR_CODES.free && !recentCrisisRef.current && isChatVisible()) {
       navigation.navigate('Paywall', { feature: 'ai' });
     } else {
       showToast(t('draftKept'));
@@ -53,7 +64,7 @@ export function useCompanion() {
   }
 
   function presentReply(reply) {
-    if (!navigation.isFocused()) return;
+    if (!isChatVisible()) return;
     if (isCrisisRisk(reply.risk)) Keyboard.dismiss();
     if (reply.viaVoice && sound) readAloud.readMessage(reply);
     else screenReader.announceText(reply.text);

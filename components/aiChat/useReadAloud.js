@@ -1,19 +1,23 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useToast } from '../../stores/deviceHooks';
+import { useIsAppLocked, useToast } from '../../stores/deviceHooks';
 import { usePreferences } from '../../stores/recordHooks';
 
-/** Reads one message at a time in the chosen voice, and stops when the screen loses focus. */
+/** Reads one message at a time in the chosen voice, until the screen loses focus or the app locks. */
 export function useReadAloud() {
   const { t } = useTranslation('aiChat');
   const { speech } = useServices();
   const { voiceId } = usePreferences();
   const showToast = useToast();
+  const isAppLocked = useIsAppLocked();
   const [spokenMessageId, setSpokenMessageId] = useState(null);
 
   useFocusEffect(useCallback(() => () => speech.stop(), [speech]));
+  useEffect(() => {
+    if (isAppLocked) speech.stop();
+  }, [isAppLocked, speech]);
 
   async function readMessage({ id, text }) {
     setSpokenMessageId(id);

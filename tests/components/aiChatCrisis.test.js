@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createDeferred } from '../support/account';
 import {
   buildAllowance,
   createFailingHandler,
@@ -8,6 +9,7 @@ import {
   sendMessage,
 } from '../support/aiChat';
 import { pressButton, runAction } from '../support/renderApp';
+import { buildApiError } from '../support/testServices';
 
 const CRISIS_TEXT = 'I don’t want to be here anymore';
 const CARD_TITLE = 'Please talk to someone now';
@@ -73,6 +75,30 @@ describe('a crisis message', () => {
     await sendMessage('Are you there?');
 
     expect(navigationRef.getCurrentRoute().name).toBe('AiChat');
+  });
+
+  it('keeps the paywall closed when an earlier message is refused after it', async () => {
+    const response = createDeferred();
+    const { navigationRef } = await renderCompanion({
+      handlers: { [MESSAGE_ROUTE]: () => response.promise },
+    });
+    await sendMessage('Are you there?');
+    await sendMessage(CRISIS_TEXT);
+
+    await runAction(() =>
+      response.reject(buildApiError({ status: 402, code: 'ai_limit_reached' })),
+    );
+
+    expect(navigationRef.getCurrentRoute().name).toBe('AiChat');
+  });
+
+  it('keeps the calls above the composer while a later message is unanswered', async () => {
+    await renderCompanion({ handlers: { [MESSAGE_ROUTE]: createFailingHandler('timeout') } });
+    await sendMessage(CRISIS_TEXT);
+
+    await sendMessage('Are you there?');
+
+    expect(screen.getAllByRole('button', { name: 'Emergency: 999' })).toHaveLength(2);
   });
 
   it('hides the offer of more messages', async () => {

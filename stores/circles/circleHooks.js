@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useStores } from '../../contexts/StoresContext';
+import { useAccount } from '../account/useAccount';
 import { getCardsKey, OVERVIEW_KEY, refreshCircles, removeOtherCircles } from './circleCache';
 
 async function fetchOverview({ api, queryClient }) {
@@ -15,20 +16,21 @@ export function useCircleOverview(options) {
   return useQuery({ queryKey: OVERVIEW_KEY, queryFn: () => fetchOverview(stores), ...options });
 }
 
-/** Returns `selectValue(circles)`. It sends no request unless the user is known to have a Circle. */
-function useKnownCircles(selectValue) {
+/** Returns `selectValue(circles)`, or undefined for a guest and until the Circles have loaded. */
+function useCirclesSelector(selectValue) {
+  const { isSignedIn, isSessionExpired } = useAccount();
   return useCircleOverview({
-    enabled: (query) => query.state.data?.circles.length > 0,
+    enabled: isSignedIn && !isSessionExpired,
     select: ({ circles }) => selectValue(circles),
   }).data;
 }
 
 export function useHasCircles() {
-  return useKnownCircles((circles) => circles.length > 0) ?? false;
+  return useCirclesSelector((circles) => circles.length > 0) ?? false;
 }
 
 export function useHasUnreadMessages() {
-  return useKnownCircles((circles) => circles.some((circle) => circle.unreadCount > 0)) ?? false;
+  return useCirclesSelector((circles) => circles.some((circle) => circle.unreadCount > 0)) ?? false;
 }
 
 export function useCircleCards(circleId) {

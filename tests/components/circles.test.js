@@ -20,6 +20,14 @@ async function submitInviteCode(text, handlers) {
   return result;
 }
 
+describe('a phone that has never opened Circles', () => {
+  it('opens the socket from Home', async () => {
+    const { services } = await renderCircleScreen('Tabs');
+
+    expect(services.sockets.openedSockets).toHaveLength(1);
+  });
+});
+
 describe('the list', () => {
   it('shows the unread count and the last message as it was typed', async () => {
     const lastMessage = buildCircleMessage({ text: '$t(you) {{name}} $&' });

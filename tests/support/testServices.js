@@ -13,6 +13,7 @@ import { createRootStore } from '../../stores/rootStore';
 
 // The app sends these by itself, whichever screen a test is about.
 const BACKGROUND_HANDLERS = {
+  'GET /v1/circles': () => ({ circles: [], hasAcceptedRules: false }),
   // A failure leaves a seeded entitlement as it is.
   'GET /v1/entitlement': () => Promise.reject(buildApiError({ status: 0, code: 'network_error' })),
   'GET /v1/pulse': () => ({ pulse: null }),

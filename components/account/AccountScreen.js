@@ -1,22 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStores } from '../../contexts/StoresContext';
 import { useAccount } from '../../stores/account/useAccount';
 import { useProfile } from '../../stores/recordHooks';
 import { MutationSheet } from '../common/MutationSheet';
 import { SignInPrompt } from '../common/SignInPrompt';
-import {
-  LandscapeCard,
-  ListRow,
-  ListSection,
-  Overline,
-  Screen,
-  SPACING,
-  StackHeader,
-  Text,
-} from '../ui';
+import { SkyCard } from '../common/SkyCard';
+import { ListRow, ListSection, Screen, StackHeader, Text } from '../ui';
 import { ACCOUNT_DRAWINGS } from './drawings';
 import { SessionList } from './SessionList';
 import { SyncCard } from './SyncCard';
@@ -60,11 +51,10 @@ export function AccountScreen({ navigation }) {
   }
   return (
     <Screen header={header}>
-      <LandscapeCard landscape={{ horizonRatio: 0.86, hasSun: false }} style={styles.identity}>
-        <Overline>{t('account.overline')}</Overline>
+      <SkyCard overline={t('account.overline')}>
         {displayName && <Text variant="title">{displayName}</Text>}
         <Text color="textSecondary">{email}</Text>
-      </LandscapeCard>
+      </SkyCard>
       <SyncCard />
       {!isSessionExpired && <SessionList />}
       <ListSection title={t('account.dataTitle')}>
@@ -83,7 +73,3 @@ export function AccountScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { gap: SPACING.xs, paddingBottom: 64 },
-});

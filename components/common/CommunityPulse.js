@@ -9,15 +9,14 @@ import {
   Column,
   DRAWINGS,
   EmptyState,
-  LandscapeCard,
   ListRow,
-  Overline,
   ProgressBar,
   Row,
   Sheet,
   Skeleton,
   Text,
 } from '../ui';
+import { SkyCard } from './SkyCard';
 import { useFormatters } from './useFormatters';
 
 function PulseTotal({ value, label }) {
@@ -38,8 +37,7 @@ function PulseTotals({ pulse }) {
   const betterText = t('pulse.better', { percent: Math.round(pulse.betterPct) });
   return (
     <>
-      <LandscapeCard landscape={{ horizonRatio: 0.84 }} style={styles.totals}>
-        <Overline>{t('pulse.period', { date: formatDate(pulse.date, 'short') })}</Overline>
+      <SkyCard overline={t('pulse.period', { date: formatDate(pulse.date, 'short') })}>
         <Row gap="lg" style={styles.totalRow}>
           <PulseTotal
             value={pulse.flowsCompleted}
@@ -50,7 +48,7 @@ function PulseTotals({ pulse }) {
             label={t('pulse.checkins', { count: pulse.checkins })}
           />
         </Row>
-      </LandscapeCard>
+      </SkyCard>
       {pulse.betterPct !== null && (
         <Card>
           <Text variant="bodyStrong">{betterText}</Text>
@@ -132,6 +130,5 @@ export function CommunityPulse() {
 }
 
 const styles = StyleSheet.create({
-  totals: { paddingBottom: 88 },
   totalRow: { alignItems: 'flex-start' },
 });

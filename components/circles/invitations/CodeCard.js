@@ -1,21 +1,23 @@
 import { formatInviteCode } from '@leeward/domain/inviteCode';
 import { StyleSheet } from 'react-native';
+import { SkyCard } from '../../common/SkyCard';
 import { Text } from '../../ui';
-import { HorizonCard } from '../HorizonCard';
 
 export function CodeCard({ inviteCode, overline, caption }) {
   // The spaces make a screen reader spell the code.
   const spelledCode = [...inviteCode].join(' ');
   return (
-    <HorizonCard
+    <SkyCard
       overline={overline}
-      caption={caption}
-      label={`${overline}, ${spelledCode}, ${caption}`}
+      accessible
+      role="group"
+      aria-label={`${overline}, ${spelledCode}, ${caption}`}
     >
       <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.code}>
         {formatInviteCode(inviteCode)}
       </Text>
-    </HorizonCard>
+      <Text variant="caption">{caption}</Text>
+    </SkyCard>
   );
 }
 

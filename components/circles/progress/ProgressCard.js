@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { SkyCard } from '../../common/SkyCard';
 import { Text } from '../../ui';
-import { HorizonCard } from '../HorizonCard';
 
 /** `authorName` is left out for the user's own card. */
 export function ProgressCard({ card, authorName, isPreview = false }) {
@@ -11,13 +11,15 @@ export function ProgressCard({ card, authorName, isPreview = false }) {
   const figure = t(`card.${card.metric}.figure`, { count: card.count });
   const caption = card.label ?? t(`card.${card.metric}.caption`);
   return (
-    <HorizonCard
-      label={`${overline}, ${figure}, ${caption}`}
+    <SkyCard
+      accessible
+      role="group"
+      aria-label={`${overline}, ${figure}, ${caption}`}
       overline={overline}
-      caption={caption}
       background={card.background}
     >
       <Text variant="display">{figure}</Text>
-    </HorizonCard>
+      <Text variant="caption">{caption}</Text>
+    </SkyCard>
   );
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useStores } from '../../contexts/StoresContext';
+import { findPendingEmail, INVITE_CODE_VALUE_NAME } from '../../stores/account/pendingSignIn';
 import { startSyncScheduler } from '../../stores/account/syncScheduler';
 import { useToast } from '../../stores/deviceHooks';
 import { startQueryPersistence, startQueryRefetching } from '../../stores/queryCache';
@@ -11,6 +12,8 @@ import { startQueryPersistence, startQueryRefetching } from '../../stores/queryC
 const SUPPORT_ROUTE_NAMES = ['SupportServices', 'Country', 'SafetyPlan'];
 // A refused request may have carried a crisis message, whose support card is now in the chat.
 const CHAT_ROUTE_NAMES = ['AiChat', 'CircleChat'];
+// A launch from a widget, a reminder or a link starts elsewhere, and stays there.
+const DEFAULT_LAUNCH_ROUTE_NAMES = ['Welcome', 'Home'];
 
 function useCurrentRouteName() {
   const navigation = useNavigation();
@@ -47,10 +50,25 @@ function useSessionNavigation() {
   }, [exitReason, canNavigate, accountStore, navigation, showToast, t]);
 }
 
+/** Reopens the invitation and the code step that were open when the process last ended. */
+function useSignInRestoration() {
+  const navigation = useNavigation();
+  const stores = useStores();
+
+  const restoreRoutes = useEffectEvent(() => {
+    if (!DEFAULT_LAUNCH_ROUTE_NAMES.includes(navigation.getCurrentRoute()?.name)) return;
+    const inviteCode = stores.valueStore.getState().values[INVITE_CODE_VALUE_NAME];
+    if (inviteCode) navigation.navigate('JoinCircle', { inviteCode });
+    if (findPendingEmail(stores)) navigation.navigate('SignIn');
+  });
+  useEffect(() => restoreRoutes(), []);
+}
+
 export function AccountTask() {
   const stores = useStores();
   const { services, accountId, device } = stores;
   useSessionNavigation();
+  useSignInRestoration();
   useEffect(() => startQueryPersistence(stores), [stores]);
   useEffect(() => startQueryRefetching(services), [services]);
   useEffect(() => (stores.accountId ? startSyncScheduler(stores) : undefined), [stores]);

@@ -7,6 +7,7 @@ import { useAccount } from '../../stores/account/useAccount';
 import { useEntitlement } from '../../stores/premium/useEntitlement';
 import { MutationSheet } from '../common/MutationSheet';
 import { ScreenIntroduction } from '../common/ScreenIntroduction';
+import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
 import { Banner, Button, Card, IconTile, Row, Screen, StackHeader, Text } from '../ui';
 import { ACCOUNT_DRAWINGS } from './drawings';
 
@@ -89,6 +90,7 @@ export function DeleteDataScreen({ navigation }) {
   const { erasePhone } = useStores().accountStore.getState();
   return (
     <Screen header={<StackHeader title={t('delete.header')} />}>
+      <SessionExpiredBanner />
       <ScreenIntroduction
         drawing={ACCOUNT_DRAWINGS.eraser}
         title={t('delete.title')}

@@ -4,6 +4,7 @@ import { useStores } from '../../contexts/StoresContext';
 import { exportData } from '../../stores/account/exportData';
 import { useAccount } from '../../stores/account/useAccount';
 import { ScreenIntroduction } from '../common/ScreenIntroduction';
+import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
 import { useErrorText } from '../common/useErrorText';
 import { Banner, Button, InlineError, ListRow, ListSection, Screen, StackHeader } from '../ui';
 import { ACCOUNT_DRAWINGS } from './drawings';
@@ -50,6 +51,7 @@ export function ExportDataScreen() {
   );
   return (
     <Screen header={<StackHeader title={t('export.header')} />} footer={footer}>
+      <SessionExpiredBanner />
       <ScreenIntroduction
         drawing={ACCOUNT_DRAWINGS.archive}
         title={t('export.title')}

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../contexts/StoresContext';
+import { findPendingEmail } from '../../stores/account/pendingSignIn';
 import { useAccount } from '../../stores/account/useAccount';
 import { useToast } from '../../stores/deviceHooks';
 import { useProfile } from '../../stores/recordHooks';
@@ -38,9 +39,21 @@ function CompletedStep({ navigation }) {
 }
 
 export function SignInScreen({ navigation, route }) {
+  const stores = useStores();
   const account = useAccount();
-  const [email, setEmail] = useState(account.email ?? '');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const pendingEmail = findPendingEmail(stores);
+  const [email, setEmail] = useState(pendingEmail ?? account.email ?? '');
+  const [isCodeSent, setIsCodeSent] = useState(pendingEmail !== null);
+
+  function handleCodeSent(sentEmail) {
+    setEmail(sentEmail);
+    setIsCodeSent(true);
+  }
+
+  function returnToEmailStep() {
+    stores.accountStore.getState().clearCodeRequest();
+    setIsCodeSent(false);
+  }
 
   // Signing in mounts this screen anew, so its completion is kept in the route.
   if (route.params?.isCompleted) return <CompletedStep navigation={navigation} />;
@@ -48,15 +61,10 @@ export function SignInScreen({ navigation, route }) {
     return (
       <CodeStep
         email={email}
-        onBack={() => setIsCodeSent(false)}
+        onBack={returnToEmailStep}
         onSignIn={() => navigation.setParams({ isCompleted: true })}
       />
     );
-  }
-
-  function handleCodeSent(sentEmail) {
-    setEmail(sentEmail);
-    setIsCodeSent(true);
   }
   return <EmailStep initialEmail={email} onCodeSent={handleCodeSent} />;
 }

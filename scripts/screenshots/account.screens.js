@@ -70,6 +70,8 @@ test('an expired session', async ({ page }) => {
   await captureScreen(page, 'account-signIn-expired');
   await navigateTo(page, 'Account');
   await captureScreen(page, 'account-overview-expired');
+  await pressButton(page, 'Delete my data');
+  await captureScreen(page, 'account-delete-expired');
 });
 
 test('the account screens of a guest', async ({ page }) => {

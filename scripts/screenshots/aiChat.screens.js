@@ -67,6 +67,14 @@ test('AI crisis reply', async ({ page }) => {
   await captureScreen(page, 'aiChat-crisis');
 });
 
+test('AI allowance used up', async ({ page }) => {
+  await openCompanion(page, { earlierTexts: Array(10).fill('Hello') });
+  await captureScreen(page, 'aiChat-limit');
+  await sendMessage(page, 'I don’t think I want to be here anymore');
+  await waitForReply(page);
+  await captureScreen(page, 'aiChat-limit-crisis');
+});
+
 test('AI after Panic Flow', async ({ page }) => {
   const records = buildSampleHistory({ now: new Date().toISOString(), dayCount: 20 });
   await openCompanion(page, {

@@ -5,7 +5,7 @@ import {
   buildProfile,
   buildQuitPlan,
 } from '../../domain/tests/recordBuilders.js';
-import { openSignedInApp, signIn } from '../../tests/e2e/support/account.js';
+import { createAccount, openSignedInApp, signIn } from '../../tests/e2e/support/account.js';
 import {
   createSampleCircle,
   openCircleChat,
@@ -23,10 +23,14 @@ const OWNER_RECORDS = {
 };
 
 test('the first Circle', async ({ page }) => {
+  const heldRoutes = [];
+  await page.route('**/v1/circles', (route) => heldRoutes.push(route));
   await openSignedInApp(page);
-  await page.route('**/v1/circles', (route) => route.abort(), { times: 1 });
   await openCirclesTab(page);
+  await captureScreen(page, 'circles-loading');
+  await heldRoutes[0].abort();
   await captureScreen(page, 'circles-error');
+  await page.unrouteAll();
   await pressButton(page, 'Try again');
   await captureScreen(page, 'circles-empty');
   await pressButton(page, 'Create a Circle');
@@ -101,11 +105,21 @@ test('an invitation', async ({ page }) => {
 });
 
 test('an expired code', async ({ page }) => {
-  const owner = await openSignedInApp(page);
+  const records = { profiles: [buildProfile()] };
+  const owner = await createAccount(page, { records });
   const body = { userId: owner.accountId, name: 'Home team', ageDays: 8 };
   const { id: circleId } = await owner.sendRequest('POST', '/dev/circles/backdated', body);
+  await openApp(page, { ...owner, records });
   await navigateTo(page, 'CircleInvitation', { circleId });
   await captureScreen(page, 'circles-invitation-expired');
+});
+
+test('an expired session', async ({ page }) => {
+  const { owner } = await createSampleCircle(page);
+  await openCircleChat(page, owner);
+  await owner.sendRequest('POST', '/v1/auth/sign-out');
+  await page.getByRole('button', { name: 'Sign in' }).waitFor();
+  await captureScreen(page, 'circles-chat-expired');
 });
 
 test('a guest', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { assertSaved } from './errors';
 import { eraseAccountData, eraseAllData } from './localData';
+import { CODE_REQUEST_VALUE_NAME } from './pendingSignIn';
 import { applyServerChanges } from './syncEntries';
 
 /** Signs in and out, and erases data. Each action rejects with an error that has a `code`. */
@@ -15,7 +16,8 @@ export function createAccountStore({
   syncStore,
   switchAccount,
 }) {
-  const { apiClient, deviceInfo, tokenStorage } = services;
+  const { apiClient, clock, deviceInfo, tokenStorage } = services;
+  const { setValue } = valueStore.getState();
 
   function switchToGuest({ exitReason, eraseData }) {
     return switchAccount({
@@ -45,8 +47,16 @@ export function createAccountStore({
     isSignInPromptPending: false,
     isGuestWhyKept: false,
 
-    requestCode: (email) =>
-      apiClient.sendRequest({ method: 'POST', path: '/v1/auth/request-code', body: { email } }),
+    async requestCode(email) {
+      await apiClient.sendRequest({
+        method: 'POST',
+        path: '/v1/auth/request-code',
+        body: { email },
+      });
+      setValue(CODE_REQUEST_VALUE_NAME, { email, sentAt: clock.getNow() });
+    },
+
+    clearCodeRequest: () => setValue(CODE_REQUEST_VALUE_NAME, null),
 
     async signIn({ email, code }) {
       const response = await apiClient.sendRequest({
@@ -54,6 +64,7 @@ export function createAccountStore({
         path: '/v1/auth/verify-code',
         body: { email, code, deviceId: device.deviceId, deviceName: deviceInfo.getDeviceName() },
       });
+      get().clearCodeRequest();
       if (response.userId === accountId) {
         await get().resumeSession(response);
         return;
@@ -66,7 +77,6 @@ export function createAccountStore({
     },
 
     async startSession({ email, changes, ...credentials }) {
-      const { setValue } = valueStore.getState();
       await recordStore.getState().loadHistory();
       await applyServerChanges(recordStore, { pulledChanges: changes });
       setValue('email', email);
@@ -77,7 +87,7 @@ export function createAccountStore({
 
     async resumeSession(credentials) {
       await session.saveCredentials(credentials);
-      valueStore.getState().setValue('isSessionExpired', false);
+      setValue('isSessionExpired', false);
       set({ isSignInPromptPending: false });
       queryClient.invalidateQueries();
       syncStore.getState().syncNow();

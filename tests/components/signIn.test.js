@@ -91,6 +91,48 @@ describe('the code step', () => {
   });
 });
 
+describe('a launch after the process ended during sign-in', () => {
+  const values = {
+    signInCodeRequest: { email: 'sam@example.com', sentAt: '2027-03-22T12:00:00.000Z' },
+  };
+
+  it('returns to the code step while the code is valid', async () => {
+    await renderApp({ values, now: '2027-03-22T12:09:00.000Z' });
+
+    expect(await screen.findByText('We sent a code to sam@example.com.')).toBeOnTheScreen();
+  });
+
+  it('stays on Welcome once the code has expired', async () => {
+    const { navigationRef } = await renderApp({ values, now: '2027-03-22T12:10:00.000Z' });
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Welcome');
+  });
+
+  it('returns from Home to the invitation', async () => {
+    const { navigationRef } = await renderApp({
+      records: { profiles: [buildProfile()] },
+      values: { pendingInviteCode: 'ABCD2345' },
+    });
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'JoinCircle',
+      params: { inviteCode: 'ABCD2345' },
+    });
+  });
+
+  it('does not return to an invitation that the user left', async () => {
+    const { services } = await renderApp({ route: ['JoinCircle', { inviteCode: 'ABCD2345' }] });
+    await pressButton('Sign in to join');
+    await pressButton('Back');
+    await pressButton('Back');
+    screen.unmount();
+
+    const { navigationRef } = await renderApp({ services: { storage: services.storage } });
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Welcome');
+  });
+});
+
 describe('a completed sign-in', () => {
   it('leads from Welcome to Home when the account has finished onboarding', async () => {
     const { navigationRef } = await renderSignIn({
@@ -187,4 +229,20 @@ describe('a refused token', () => {
 
     expect(listRequests(services, 'POST /v1/sync').at(-1).token).toBe('new-token');
   });
+});
+
+describe('an expired session', () => {
+  it.each(['DeleteData', 'ExportData', 'JoinCircle', 'CreateCircle'])(
+    'leads from %s to sign-in',
+    async (routeName) => {
+      const { navigationRef } = await renderSignedInApp({
+        values: { isSessionExpired: true },
+        route: [routeName],
+      });
+
+      await pressButton('Sign in');
+
+      expect(navigationRef.getCurrentRoute().name).toBe('SignIn');
+    },
+  );
 });

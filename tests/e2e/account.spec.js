@@ -1,5 +1,14 @@
 import { expect, test } from '@playwright/test';
+import { buildPreferences } from '../../domain/tests/recordBuilders.js';
 import { createAccount, openSignedInApp, readEmailedCode, signIn } from './support/account.js';
+import { createConversation, openAiTab } from './support/aiChat.js';
+import {
+  createSampleCircle,
+  getMessage,
+  openCircleChat,
+  openCirclesTab,
+  sendCircleMessage,
+} from './support/circles.js';
 import { completePanicFlow } from './support/panicFlow.js';
 import { navigateTo, openApp, pressButton, readStoredRecords } from './support/preview.js';
 
@@ -37,6 +46,37 @@ test('a guest flow reaches a second phone, and leaves both when the account is d
   expect(await readStoredRecords(page, 'flowSessions')).toEqual([]);
   expect(await readStoredRecords(secondPage, 'flowSessions')).toEqual([]);
   await secondPage.close();
+});
+
+test('a new phone receives the Circles and the conversations', async ({ page }) => {
+  const preferences = [buildPreferences({ aiConsent: true })];
+  const { owner } = await createSampleCircle(page, { preferences });
+  await createConversation(owner, 'I slipped');
+  await openApp(page);
+
+  await pressButton(page, 'I already have an account');
+  await Promise.all([page.waitForEvent('websocket'), signIn(page, owner.email)]);
+
+  await openAiTab(page);
+  await pressButton(page, 'Conversations');
+  await pressButton(page, /^I slipped,/);
+  await expect(page.getByText(/^A slip doesn’t undo/)).toBeVisible();
+  await openCirclesTab(page);
+  await pressButton(page, /^Home team/);
+  await expect(getMessage(page, 'Walk tomorrow to celebrate?')).toBeVisible();
+});
+
+test('a Circle message written with an expired session is sent after sign-in', async ({ page }) => {
+  const { owner } = await createSampleCircle(page);
+  await openCircleChat(page, owner);
+  await owner.sendRequest('POST', '/v1/auth/sign-out');
+  await page.getByRole('button', { name: 'Sign in' }).waitFor();
+  await sendCircleMessage(page, 'Still here');
+
+  await pressButton(page, 'Sign in');
+  await signIn(page, owner.email);
+
+  await expect(page.getByText(/^Sent \d/)).toBeVisible();
 });
 
 test('a phone whose session was revoked signs in again and returns to Home', async ({ page }) => {

@@ -1,5 +1,11 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { createAccount, openSignedInApp, signIn } from './support/account.js';
+import {
+  createAccount,
+  enterEmailedCode,
+  openSignedInApp,
+  requestCode,
+  signIn,
+} from './support/account.js';
 import { joinCircleClient } from '../../dev/circleClient.js';
 import { buildProfile } from '../../domain/tests/recordBuilders.js';
 import {
@@ -106,6 +112,18 @@ test('a link takes a new supporter through sign-in to the Circle', async ({ page
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(page.getByRole('button', { name: 'Open my Circles' })).toBeVisible();
+});
+
+test('an invitation survives a restart while the user fetches the code', async ({ page }) => {
+  const { circle } = await createSampleCircle(page);
+  await openApp(page, { path: `/join/${circle.inviteCode}` });
+  await pressButton(page, 'Sign in to join');
+  const email = await requestCode(page);
+
+  await page.goto('/');
+  await enterEmailedCode(page, email);
+
+  await expect(page.getByText('Invited by Sam · 3 members')).toBeVisible();
 });
 
 test('leaving removes the member’s cards from an open screen', async ({ page, otherPage }) => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useCircleMutation } from '../../../stores/circles/circleHooks';
 import { ScreenIntroduction } from '../../common/ScreenIntroduction';
+import { SessionExpiredBanner } from '../../common/SessionExpiredBanner';
 import { useErrorText } from '../../common/useErrorText';
 import { useForm } from '../../common/useForm';
 import { Button, Chip, DRAWINGS, InlineError, Row, Screen, StackHeader, TextField } from '../../ui';
@@ -41,6 +42,7 @@ export function CreateCircleScreen({ navigation }) {
         </>
       }
     >
+      <SessionExpiredBanner />
       <ScreenIntroduction drawing={DRAWINGS.rings} title={t('title')} message={t('message')} />
       <TextField
         label={t('field')}

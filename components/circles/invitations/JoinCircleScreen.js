@@ -1,7 +1,9 @@
 import { formatInviteCode, parseInviteCode } from '@leeward/domain/inviteCode';
-import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { INVITE_CODE_VALUE_NAME } from '../../../stores/account/pendingSignIn';
 import { useAccount } from '../../../stores/account/useAccount';
+import { useLocalValue } from '../../../stores/valueHooks';
 import { ScreenIntroduction } from '../../common/ScreenIntroduction';
 import { Button, ListRow, ListSection, Screen, StackHeader } from '../../ui';
 import { CIRCLE_DRAWINGS } from '../drawings';
@@ -10,13 +12,12 @@ import { JoinForm } from './JoinForm';
 
 const FACT_ICONS = { chat: 'message-circle', free: 'gift', privacy: 'eye-off' };
 
-function GuestInvitation({ inviteCode }) {
+function GuestInvitation({ inviteCode, onSignIn }) {
   const { t } = useTranslation('circles', { keyPrefix: 'guest' });
-  const navigation = useNavigation();
   return (
     <Screen
       header={<StackHeader title={inviteCode && t('invitedTitle')} />}
-      footer={<Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />}
+      footer={<Button label={t('signIn')} onPress={onSignIn} />}
     >
       {inviteCode ? (
         <CodeCard inviteCode={inviteCode} overline={t('overline')} caption={t('caption')} />
@@ -42,12 +43,23 @@ function GuestInvitation({ inviteCode }) {
 }
 
 /** Sign-in returns to this route with its params, so the invitation survives it. */
-export function JoinCircleScreen({ route }) {
+export function JoinCircleScreen({ navigation, route }) {
   const { isSignedIn } = useAccount();
+  const [, setPendingInviteCode] = useLocalValue(INVITE_CODE_VALUE_NAME);
   const linkText = route.params?.inviteCode ?? '';
   const inviteCode = parseInviteCode(linkText);
 
-  if (!isSignedIn) return <GuestInvitation inviteCode={inviteCode} />;
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => setPendingInviteCode(null)),
+    [navigation, setPendingInviteCode],
+  );
+
+  function openSignIn() {
+    setPendingInviteCode(inviteCode);
+    navigation.navigate('SignIn');
+  }
+
+  if (!isSignedIn) return <GuestInvitation inviteCode={inviteCode} onSignIn={openSignIn} />;
   return (
     <JoinForm key={linkText} initialText={inviteCode ? formatInviteCode(inviteCode) : linkText} />
   );

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScreenIntroduction } from '../../common/ScreenIntroduction';
+import { SessionExpiredBanner } from '../../common/SessionExpiredBanner';
+import { StatusCard } from '../../common/StatusCard';
 import { useErrorText } from '../../common/useErrorText';
 import { Button, Screen, StackHeader, SwitchRow, TextField } from '../../ui';
-import { StatusCard } from '../../common/StatusCard';
 import { CIRCLE_DRAWINGS } from '../drawings';
 import { MemberSetup } from './MemberSetup';
 import { useJoinForm } from './useJoinForm';
@@ -33,6 +34,7 @@ export function JoinForm({ initialText }) {
     );
   return (
     <Screen header={<StackHeader />} footer={footer}>
+      <SessionExpiredBanner />
       <ScreenIntroduction
         drawing={CIRCLE_DRAWINGS.envelope}
         title={t('join.title')}

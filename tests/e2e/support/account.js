@@ -13,17 +13,26 @@ export async function readEmailedCode(page, email) {
   return text.match(/\d{6}/)[0];
 }
 
-/** Completes the sign-in screen, which must be open, with the emailed code. Resolves to `email`. */
-export async function signIn(page, email = createEmailAddress()) {
+/** Completes the email step of the open sign-in screen. Resolves to `email`. */
+export async function requestCode(page, email = createEmailAddress()) {
   await page.getByLabel('Email address').fill(email);
   await pressButton(page, 'Email me a code');
-  const codeField = page.getByLabel('6-digit code');
-  await codeField.waitFor();
-  await codeField.fill(await readEmailedCode(page, email));
+  await page.getByLabel('6-digit code').waitFor();
+  return email;
+}
+
+export async function enterEmailedCode(page, email) {
+  await page.getByLabel('6-digit code').fill(await readEmailedCode(page, email));
   await page.waitForFunction(
     () => window.leeward.navigationRef.getCurrentRoute().name !== 'SignIn',
   );
-  return email;
+}
+
+/** Completes the open sign-in screen for `email`, or for a new address. Resolves to the address. */
+export async function signIn(page, email) {
+  const address = await requestCode(page, email);
+  await enterEmailedCode(page, address);
+  return address;
 }
 
 /**

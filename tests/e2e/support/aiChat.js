@@ -7,22 +7,25 @@ export async function openAiTab(page) {
   await page.getByRole('tab', { name: 'AI' }).click();
 }
 
+/** Starts a conversation with `text` on the server, for an `account` that has consented. */
+export function createConversation(account, text) {
+  return account.sendRequest('POST', '/v1/ai/messages', {
+    id: randomUUID(),
+    conversationId: randomUUID(),
+    text,
+    viaVoice: false,
+    utcOffsetMinutes: 0,
+    aiConsent: true,
+    aiDataSharing: false,
+  });
+}
+
 /** Opens the AI tab for a user who has consented, and has already sent `earlierTexts` today. */
 export async function openCompanion(page, { preferences, records, earlierTexts = [] } = {}) {
   const account = await openSignedInApp(page, {
     records: { ...records, preferences: [buildPreferences({ aiConsent: true, ...preferences })] },
   });
-  const postMessage = (text) =>
-    account.sendRequest('POST', '/v1/ai/messages', {
-      id: randomUUID(),
-      conversationId: randomUUID(),
-      text,
-      viaVoice: false,
-      utcOffsetMinutes: 0,
-      aiConsent: true,
-      aiDataSharing: false,
-    });
-  await Promise.all(earlierTexts.map(postMessage));
+  await Promise.all(earlierTexts.map((text) => createConversation(account, text)));
   await openAiTab(page);
 }
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -12,6 +12,7 @@ import { useAppearance } from '../../contexts/AppearanceContext';
 import { OverlayAppearance } from './AppearanceProvider';
 import { Landscape } from './landscape/Landscape';
 import { SPACING } from './theme';
+import { useIsTextEnlarged } from './useIsTextEnlarged';
 
 function Footer({ onHeightChange, children }) {
   const { colors } = useAppearance();
@@ -77,7 +78,7 @@ export function LightStatusBar() {
 /** Draws a full-screen landscape behind a Screen. Other props go to Landscape. */
 export function LandscapeBackdrop({ isDimmed = false, children, ...landscapeProps }) {
   // Enlarged text reaches the bright band above the horizon.
-  const isTextEnlarged = useWindowDimensions().fontScale > 1.3;
+  const isTextEnlarged = useIsTextEnlarged();
   return (
     <View style={styles.fill}>
       <LightStatusBar />

@@ -35,5 +35,6 @@ export { useAnnouncement } from './useAnnouncement';
 export { useBackButton } from './useBackButton';
 export { useGoBack } from './useGoBack';
 export { useIsTallWindow } from './useIsTallWindow';
+export { useIsTextEnlarged } from './useIsTextEnlarged';
 export { useOpenPanicFlow } from './useOpenPanicFlow';
 export { useStyles } from './useStyles';

@@ -79,7 +79,11 @@ export function FormFrame({ topInset, children }) {
       style={[styles.backdrop, styles.formContainer, { paddingTop: topInset }]}
     >
       <Animated.View style={[styles.surface, styles.form, !isMotionReduced && SLIDE_ANIMATION]}>
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.formScrollView}
+        >
           {children}
         </ScrollView>
       </Animated.View>
@@ -107,4 +111,5 @@ const buildStyles = (colors) => ({
   },
   formContainer: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   form: { flexShrink: 1, paddingTop: HANDLE_HEIGHT + 2 * SPACING.sm },
+  formScrollView: { flexGrow: 0 },
 });

@@ -110,6 +110,13 @@ export default defineConfig([
         'Buffer',
       ],
       'no-restricted-properties': ['error', ...apisMissingOnPhones],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXAttribute[name.name='aria-live']",
+          message: 'iOS ignores aria-live. Use LiveText or useAnnouncement from ui/.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         { name: '@expo/vector-icons', message: 'It bundles every icon font. Use Icon from ui/.' },

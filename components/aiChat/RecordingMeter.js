@@ -2,7 +2,7 @@ import { SECOND_MS } from '@leeward/domain/localDate';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Icon, RADIUS, Row, Text, useStyles } from '../ui';
+import { Button, Icon, RADIUS, Row, Text, useAnnouncement, useStyles } from '../ui';
 
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 26;
@@ -12,10 +12,11 @@ export function RecordingMeter({ voiceStore }) {
   const { t } = useTranslation('aiChat');
   const styles = useStyles(buildStyles);
   const { status, isHandsFree, durationMs, levels, cancelRecording } = useStore(voiceStore);
+  useAnnouncement(status === 'transcribing' ? t('voice.transcribing') : null);
 
   if (status === 'transcribing') {
     return (
-      <Text color="textSecondary" maxFontSizeMultiplier={1.4} aria-live="polite">
+      <Text color="textSecondary" maxFontSizeMultiplier={1.4}>
         {t('voice.transcribing')}
       </Text>
     );

@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { findLibraryItem } from '../../content/library/catalog';
-import { useAnnouncement } from '../common/useAnnouncement';
-import { Button, EmptyState, LandscapeBackdrop, Screen, StackHeader, useGoBack } from '../ui';
+import {
+  Button,
+  EmptyState,
+  LandscapeBackdrop,
+  Screen,
+  StackHeader,
+  useAnnouncement,
+  useGoBack,
+} from '../ui';
 import { BookmarkButton } from './BookmarkButton';
 import { ITEM_DRAWINGS } from './drawings';
 import { RelatedCard } from './RelatedCard';

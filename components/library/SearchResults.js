@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { findLibraryItem } from '../../content/library/catalog';
 import { listSearchDocuments } from '../../content/library/searchDocuments';
 import { CrisisCard } from '../common/CrisisCard';
-import { useAnnouncement } from '../common/useAnnouncement';
-import { Button, EmptyState } from '../ui';
+import { Button, EmptyState, useAnnouncement } from '../ui';
 import { EMPTY_STATE_DRAWINGS } from './drawings';
 import { ItemSection } from './ItemSection';
 

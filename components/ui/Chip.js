@@ -5,7 +5,7 @@ import { Touchable } from './Touchable';
 import { useStyles } from './useStyles';
 
 /** `role` is "checkbox", "radio" for a single choice, or "button" with no `isSelected`. */
-export function Chip({ label, icon, isSelected, role = 'checkbox', ...props }) {
+export function Chip({ label, icon, isSelected, role = 'checkbox', style, ...props }) {
   const styles = useStyles(buildStyles);
   const color = isSelected ? 'onPrimary' : 'text';
   const iconName = isSelected ? 'check' : icon;
@@ -14,7 +14,7 @@ export function Chip({ label, icon, isSelected, role = 'checkbox', ...props }) {
       label={label}
       role={role}
       aria-checked={isSelected}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
       {...props}
     >
       {iconName && <Icon name={iconName} size={15} color={color} />}

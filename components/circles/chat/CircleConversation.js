@@ -11,8 +11,7 @@ import {
 import { useIsAppActive, useIsAppLocked } from '../../../stores/deviceHooks';
 import { MessageList } from '../../common/chat/MessageList';
 import { QueryFailure } from '../../common/QueryFailure';
-import { useAnnouncement } from '../../common/useAnnouncement';
-import { Banner, Column, DRAWINGS, EmptyState, Skeleton, SPACING } from '../../ui';
+import { Banner, Column, DRAWINGS, EmptyState, Skeleton, SPACING, useAnnouncement } from '../../ui';
 import { MessageActions } from '../MessageActions';
 import { useMessageText } from '../useMessageText';
 import { CircleMessage, isSystemMessage } from './CircleMessage';

@@ -4,7 +4,7 @@ import {
   listActiveDates,
   listWeekActivity,
 } from '@leeward/domain/streak';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecords } from '../../stores/recordHooks';
@@ -13,7 +13,8 @@ import { DayCountCard } from './DayCountCard';
 import { StreakSheet } from './StreakSheet';
 
 function useStreak(localDate) {
-  const flowSessions = useRecords('flowSessions');
+  // Home stays mounted beneath Panic Flow, which must not wait for a pass over the history.
+  const flowSessions = useDeferredValue(useRecords('flowSessions'));
   const dailySignals = useRecords('dailySignals');
   return useMemo(() => {
     const activeDates = listActiveDates({ flowSessions, dailySignals });

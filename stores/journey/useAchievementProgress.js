@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '../../contexts/StoresContext';
 import { useWhyVideo } from '../whyVideo/useWhyVideo';
@@ -6,7 +6,8 @@ import { selectAchievementProgress } from './awards';
 
 export function useAchievementProgress() {
   const { recordStore, services } = useStores();
-  const recordState = useStore(recordStore);
+  // Journey stays mounted beneath Panic Flow, which must not wait for a pass over the history.
+  const recordState = useDeferredValue(useStore(recordStore));
   const whyVideo = useWhyVideo();
   const progress = useMemo(
     () => selectAchievementProgress({ recordState, whyVideo, now: services.clock.getNow() }),

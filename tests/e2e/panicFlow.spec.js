@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { completePanicFlow } from './support/panicFlow.js';
+import { advanceToTriggerStep, completePanicFlow } from './support/panicFlow.js';
 import { openApp, pressButton, readStoredRecords } from './support/preview.js';
 
 test('a guest completes Panic Flow offline on a fresh install @acceptance-01', async ({
@@ -36,4 +36,20 @@ test('a restart during the wave resumes at the wave', async ({ page }) => {
   await page.goto('/');
 
   await expect(page.getByRole('heading', { name: 'Ride the wave' })).toBeVisible();
+});
+
+test('a double tap on Finish leaves the Next menu open', async ({ page }) => {
+  await page.clock.install({ time: '2027-03-22T03:00:00Z' });
+  await openApp(page, { path: '/panic-flow' });
+  await advanceToTriggerStep(page);
+  await pressButton(page, 'Skip');
+  await pressButton(page, 'Skip');
+  await page.getByRole('radio', { name: 'Worse' }).click();
+  await page.clock.pauseAt('2027-03-22T03:05:00Z');
+
+  await page.getByRole('button', { name: 'Finish' }).dblclick();
+  await page.clock.resume();
+
+  await pressButton(page, /^Support services, Speak/);
+  await expect(page.getByRole('button', { name: 'Call 999' })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { buildProfile } from '../../domain/tests/recordBuilders.js';
-import { openApp, readStoredRecords } from './support/preview.js';
+import { completePanicFlow } from './support/panicFlow.js';
+import { openApp, pressButton, readStoredRecords } from './support/preview.js';
 
 const WIDGET_PATH = '/panic-flow?source=widget';
 
@@ -31,4 +32,23 @@ test('the widget link opens Breathe when signed in, with the app lock on and the
   });
 
   await expectWidgetFlowAtBreathe(page);
+});
+
+test('with the app lock on, a widget flow asks to unlock only for the safety plan', async ({
+  page,
+}) => {
+  await openApp(page, {
+    path: WIDGET_PATH,
+    deviceValues: { isAppLockEnabled: true },
+    records: { profiles: [buildProfile()] },
+  });
+  await completePanicFlow(page);
+  await pressButton(page, /^Support services, Speak/);
+  await expect(page.getByRole('button', { name: 'Call 999' })).toBeVisible();
+
+  await pressButton(page, /safety plan/i);
+  await expect(page.getByRole('heading', { name: 'Leeward is locked' })).toBeVisible();
+  await pressButton(page, 'Unlock');
+
+  await expect(page.getByRole('button', { name: 'Add a warning sign' })).toBeVisible();
 });

@@ -2,11 +2,15 @@ import { pressButton } from './preview.js';
 
 const COOL_WATER_STEP_COUNT = 4;
 
-/** Completes an open Panic Flow from Breathe to the Next menu, rating it 6 and then 4. */
-export async function completePanicFlow(page, { outcome = 'Better' } = {}) {
+export async function advanceToTriggerStep(page) {
   await pressButton(page, 'Next');
   await pressButton(page, /^Higher/);
   await pressButton(page, 'Next');
+}
+
+/** Completes an open Panic Flow from Breathe to the Next menu, rating it 6 and then 4. */
+export async function completePanicFlow(page, { outcome = 'Better' } = {}) {
+  await advanceToTriggerStep(page);
   await page.getByRole('checkbox', { name: 'Work stress' }).click();
   await pressButton(page, 'Next');
   await pressButton(page, /^Cool water/);

@@ -60,7 +60,7 @@ const buildStyles = (colors) => ({
     maxWidth: 14,
     aspectRatio: 1,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.surfaceSecondary,
+    backgroundColor: colors.border,
   },
   activeDot: { backgroundColor: colors.accent },
 });

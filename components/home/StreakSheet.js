@@ -64,7 +64,7 @@ const buildStyles = (colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,
-    backgroundColor: colors.surfaceSecondary,
+    backgroundColor: colors.border,
   },
   activeMarker: { backgroundColor: colors.accent },
 });

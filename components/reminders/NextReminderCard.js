@@ -1,11 +1,11 @@
 import { addDays, getLocalDate } from '@leeward/domain/localDate';
 import { listOccurrences } from '@leeward/domain/reminders';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useNow } from '../../stores/deviceHooks';
 import { usePreferences, useRecords } from '../../stores/recordHooks';
+import { SkyCard } from '../common/SkyCard';
 import { useFormatters } from '../common/useFormatters';
-import { LandscapeCard, Overline, SPACING, Text } from '../ui';
+import { Text } from '../ui';
 
 function useNextReminderText() {
   const { t } = useTranslation('reminders');
@@ -30,11 +30,8 @@ export function NextReminderCard() {
   const { t } = useTranslation('reminders');
   const nextReminderText = useNextReminderText();
   return (
-    <LandscapeCard landscape={{ horizonRatio: 0.8 }} style={styles.card}>
-      <Overline>{t('next.overline')}</Overline>
+    <SkyCard overline={t('next.overline')}>
       <Text variant="title">{nextReminderText}</Text>
-    </LandscapeCard>
+    </SkyCard>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACING.xs, paddingBottom: 72 } });

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Column, Icon, Overline, SPACING, Text, useStyles } from '../ui';
+import { StyleSheet, View } from 'react-native';
+import { BrandMark, Card, Column, LANDSCAPE_PALETTES, OverlayAppearance, Overline, SPACING, Text } from '../ui';
 
 export function NotificationPreview({ kind }) {
   const { t } = useTranslation('reminders');
-  const styles = useStyles(buildStyles);
   return (
     <Column gap="sm" style={styles.container}>
       <Overline>{t('editor.preview')}</Overline>
       <Card color="surfaceSecondary" style={styles.notification}>
         <View style={styles.appIcon}>
-          <Icon name="wind" color="onPrimary" />
+          <OverlayAppearance><BrandMark size={28} /></OverlayAppearance>
         </View>
         <Column isFlexible>
           <Text variant="bodyStrong">{t(`kinds.${kind}.notificationTitle`)}</Text>
@@ -21,8 +20,8 @@ export function NotificationPreview({ kind }) {
   );
 }
 
-const buildStyles = (colors) => ({
+const styles = StyleSheet.create({
   container: { marginTop: SPACING.sm },
   notification: { flexDirection: 'row', alignItems: 'center', padding: 14 },
-  appIcon: { padding: 10, borderRadius: 10, backgroundColor: colors.primary },
+  appIcon: { padding: 6, borderRadius: 10, backgroundColor: LANDSCAPE_PALETTES.shore.sky[0] },
 });

@@ -27,4 +27,9 @@ test('Daily Signal and its Focus', async ({ page }) => {
   await captureScreen(page, 'dailySignal-note');
   await pressButton(page, 'Update today’s focus');
   await captureScreen(page, 'dailySignal-warning-sign');
+
+  await pressButton(page, 'Edit check-in');
+  await page.getByLabel('Add a note').fill('I don’t want to be alive any more');
+  await pressButton(page, 'Update today’s focus');
+  await captureScreen(page, 'dailySignal-crisis');
 });

@@ -21,6 +21,8 @@ test('Panic Flow steps', async ({ page }) => {
   await page.clock.setFixedTime('2027-03-22T21:00:15Z');
   await page.getByText('0:45 left').waitFor();
   await captureScreen(page, 'panicFlow-1-breathe');
+  await pressButton(page, 'Pause');
+  await captureScreen(page, 'panicFlow-1-breathe-paused');
 
   await pressButton(page, 'Next');
   await pressButton(page, 'Next');
@@ -36,12 +38,7 @@ test('Panic Flow steps', async ({ page }) => {
 
   await pressButton(page, 'Next');
   await captureScreen(page, 'panicFlow-4-reset');
-  await pressButton(page, /^Butterfly tap/);
-  await pressButton(page, 'Next');
-  await page.clock.setFixedTime('2027-03-22T21:01:11Z');
-  await captureScreen(page, 'panicFlow-4-reset-exercise');
 
-  await pressButton(page, 'Choose another exercise');
   await pressButton(page, 'Skip');
   await page.getByRole('radio', { name: 'Better' }).click();
   await pressButton(page, /^Lower/);
@@ -58,6 +55,30 @@ for (const outcome of ['Same', 'Worse']) {
     await captureScreen(page, `panicFlow-6-next-${outcome.toLowerCase()}`);
   });
 }
+
+test('Panic Flow with a saved Why and a note that suggests a crisis', async ({ page }) => {
+  const whyVideo = {
+    id: 'why',
+    localUri: 'why.mp4',
+    durationSec: 20,
+    createdAt: '2027-03-01T09:00:00.000Z',
+  };
+  await page.clock.setFixedTime('2027-03-22T21:00:00Z');
+  await openApp(page, { path: FLOW_PATH, values: { whyVideo } });
+  await pressButton(page, 'Next');
+  await pressButton(page, /^Higher/);
+  await captureScreen(page, 'panicFlow-2-wave-why');
+
+  await pressButton(page, 'Next');
+  await page.getByLabel('In your own words').fill('I don’t want to be alive any more');
+  await pressButton(page, 'Next');
+  await captureScreen(page, 'panicFlow-4-reset-crisis');
+
+  await pressButton(page, 'Skip');
+  await page.getByRole('radio', { name: 'Same' }).click();
+  await pressButton(page, 'Finish');
+  await captureScreen(page, 'panicFlow-6-next-crisis');
+});
 
 test('Next menu on a full disk', async ({ page }) => {
   await openApp(page, { path: FLOW_PATH });

@@ -23,6 +23,13 @@ test('the first reminder', async ({ page }) => {
   await captureScreen(page, 'reminders-empty');
   await pressButton(page, 'Add a reminder');
   await captureScreen(page, 'reminders-new');
+  await pressButton(page, /^Change time/);
+  await captureScreen(page, 'reminders-time-picker');
+  await pressButton(page, 'Set time');
+
+  await page.evaluate(() => window.leeward.services.pushGateway.setSchedulingError(true));
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'reminders-scheduling-error');
 });
 
 test('saved reminders', async ({ page }) => {

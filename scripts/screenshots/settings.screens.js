@@ -56,6 +56,9 @@ test('focus and quit plans', async ({ page }) => {
 
   await pressButton(page, /^Vaping, From/);
   await captureScreen(page, 'settings-quit-plan');
+  await pressButton(page, /choose another date$/);
+  await captureScreen(page, 'settings-date-picker');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Stop counting this');
   await captureScreen(page, 'settings-quit-plan-remove');
   await pressButton(page, 'Stop counting');
@@ -112,6 +115,9 @@ test('the lock screen', async ({ page }) => {
   await setAuthenticationResult(page, 'failed');
   await pressButton(page, 'Unlock');
   await captureScreen(page, 'settings-lock-failed');
+
+  await pressButton(page, 'Support services');
+  await captureScreen(page, 'supportServices-locked');
 });
 
 test('the published privacy policy', async ({ page }) => {

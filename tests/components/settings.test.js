@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildEntitlement } from '../../domain/tests/entitlementBuilder';
 import { buildPreferences, buildProfile } from '../../domain/tests/recordBuilders';
 import { pressButton, pressControl, renderApp, typeText } from '../support/renderApp';
 import { restartApp, setSwitch } from '../support/settings';
@@ -48,13 +49,7 @@ describe('Profile', () => {
     [{}, 'Premium'],
     [{ inTrial: true }, 'Premium trial'],
   ])('names the entitlement %j as "%s"', async (overrides, expected) => {
-    const entitlement = {
-      tier: 'premium',
-      productId: 'leeward_premium_monthly',
-      expiresAt: '2099-01-01T00:00:00.000Z',
-      inTrial: false,
-      ...overrides,
-    };
+    const entitlement = buildEntitlement(overrides);
 
     await renderProfile({ accountId: ACCOUNT_ID, values: { entitlement } });
 

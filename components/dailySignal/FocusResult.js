@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useInterests } from '../../stores/dailySignal/useDailySignal';
 import { usePreferences } from '../../stores/recordHooks';
-import { RiskNotice } from '../common/RiskNotice';
 import { useOptionLabel } from '../common/useOptionLabel';
 import {
   Button,
@@ -22,7 +21,7 @@ import {
   useAnnouncement,
   useAppearance,
 } from '../ui';
-import { SupportNotices, WarningSignNotice } from './SignalNotices';
+import { SignalNotices } from './SignalNotices';
 import { SignalSummary } from './SignalSummary';
 
 const TAG_DRAWINGS = {
@@ -108,9 +107,7 @@ export function FocusResult({ signal, onToggleDone, onEdit }) {
       header={<StackHeader title={t('title')} />}
       footer={<Button label={t('result.home')} onPress={openHome} />}
     >
-      <RiskNotice text={signal.note} />
-      <WarningSignNotice signal={signal} />
-      <SupportNotices signal={signal} />
+      <SignalNotices signal={signal} />
       <FocusActionCard action={action} isDone={signal.isFocusDone} onToggleDone={onToggleDone} />
       <FocusReasonCard action={action} craving={signal.craving} />
       <SignalSummary signal={signal} onEdit={onEdit} />

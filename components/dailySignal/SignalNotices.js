@@ -1,13 +1,15 @@
 import { findReportedWarningSigns } from '@leeward/domain/dailySignal';
+import { classifyMessageRisk, isCrisisRisk } from '@leeward/domain/messageRisk';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '../../stores/recordHooks';
+import { CrisisCard } from '../common/CrisisCard';
 import { useOptionLabel } from '../common/useOptionLabel';
 import { Banner, Button, Card, Column, Text, useOpenPanicFlow } from '../ui';
 
 const MIN_MOOD = 1;
 
-export function WarningSignNotice({ signal }) {
+function WarningSignNotice({ signal }) {
   const { t } = useTranslation('dailySignal');
   const getOptionLabel = useOptionLabel();
   const openPanicFlow = useOpenPanicFlow();
@@ -31,7 +33,7 @@ export function WarningSignNotice({ signal }) {
 }
 
 /** Points to support services after the answers that can need more than a Focus. */
-export function SupportNotices({ signal }) {
+function SupportNotices({ signal }) {
   const { t } = useTranslation('dailySignal');
   const navigation = useNavigation();
   const action = { label: t('care.action'), onPress: () => navigation.navigate('SupportServices') };
@@ -41,6 +43,18 @@ export function SupportNotices({ signal }) {
       {signal.bodySignals.includes('tight_chest') && (
         <Banner message={t('care.chest')} action={action} />
       )}
+    </>
+  );
+}
+
+/** If the note of `signal` suggests a crisis, the crisis card replaces every other notice. */
+export function SignalNotices({ signal }) {
+  const risk = signal.note ? classifyMessageRisk(signal.note) : 'none';
+  if (isCrisisRisk(risk)) return <CrisisCard risk={risk} />;
+  return (
+    <>
+      <WarningSignNotice signal={signal} />
+      <SupportNotices signal={signal} />
     </>
   );
 }

@@ -1,7 +1,5 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Card, Row, SPACING } from '../ui';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+import { StyleSheet } from 'react-native';
+import { Card, Row, SPACING, useIsTextEnlarged } from '../ui';
 
 export function Grid({ children }) {
   return (
@@ -13,8 +11,7 @@ export function Grid({ children }) {
 
 /** A card that takes half the width of a Grid, or all of it with enlarged text. */
 export function GridCard(props) {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useIsTextEnlarged() ? '100%' : '40%';
   return <Card style={[styles.card, { flexBasis }]} {...props} />;
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import {
   Column,
@@ -13,11 +13,11 @@ import {
   Sphere,
   Text,
   useAppearance,
+  useIsTextEnlarged,
   useStyles,
 } from '../ui';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
-const MAX_EMBLEM_FONT_SCALE = 1.3;
 // Text that is taller than this reaches the bright band above the horizon.
 const MAX_UNDIMMED_TEXT_HEIGHT = 112;
 
@@ -61,7 +61,7 @@ function ActionLabel({ label }) {
 /** The main action of Home. The whole card is one button, so that an imprecise tap still opens it. */
 export function HeroCard({ overline, title, icon, actionLabel, onPress }) {
   const styles = useStyles(buildStyles);
-  const { fontScale } = useWindowDimensions();
+  const isTextEnlarged = useIsTextEnlarged();
   const [isDimmed, setIsDimmed] = useState(false);
   const isNarrow = useIsNarrowWindow();
 
@@ -82,7 +82,7 @@ export function HeroCard({ overline, title, icon, actionLabel, onPress }) {
             {title}
           </Text>
         </Column>
-        {fontScale <= MAX_EMBLEM_FONT_SCALE && <Emblem icon={icon} size={isNarrow ? 80 : 106} />}
+        {!isTextEnlarged && <Emblem icon={icon} size={isNarrow ? 80 : 106} />}
       </Row>
       <ActionLabel label={actionLabel} />
     </LandscapeCard>

@@ -50,6 +50,7 @@ test('Home with five years of records', async ({ page }) => {
 test('Home before onboarding', async ({ page }) => {
   await openApp(page);
   await navigateTo(page, 'Tabs');
+  await page.getByText('This feeling').waitFor({ state: 'hidden' });
   await captureScreen(page, 'home-set-up');
 });
 

@@ -177,6 +177,14 @@ describe("Today's Focus", () => {
     expect(screen.getByRole('button', { name: 'Call Samaritans' })).toBeOnTheScreen();
   });
 
+  it('shows no other notice beside the crisis card', async () => {
+    const signal = buildDailySignal({ date: '2027-03-22', mood: 1, note: 'I want to kill myself' });
+
+    await renderDailySignal({ dailySignals: [signal] });
+
+    expect(screen.queryByText(/^A very low day/)).toBeNull();
+  });
+
   it('offers support services after the lowest mood', async () => {
     const { navigationRef } = await renderDailySignal({
       dailySignals: [buildDailySignal({ mood: 1 })],

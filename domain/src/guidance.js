@@ -1,8 +1,8 @@
 import { rankExercises } from './exerciseRanking.js';
 import { countTriggers } from './labelCounts.js';
+import { hasRecentLapse } from './quitProgress.js';
 import { countRiskEvents, findRiskWindows } from './riskWindows.js';
 
-const AFTER_LAPSE_DAY_COUNT = 3;
 const MAX_TRIGGER_COUNT = 3;
 
 /** The stages that follow the day count. "preparation" and "after_lapse" are outside this order. */
@@ -17,10 +17,10 @@ export const DAY_STAGES = [
   { id: 'after_first_year', minDayCount: 365 },
 ];
 
-function selectStageId({ hasStarted, runs, currentDayCount }) {
-  if (!hasStarted) return 'preparation';
-  if (runs.length > 1 && currentDayCount < AFTER_LAPSE_DAY_COUNT) return 'after_lapse';
-  return DAY_STAGES.findLast((stage) => stage.minDayCount <= currentDayCount).id;
+function selectStageId(track) {
+  if (!track.hasStarted) return 'preparation';
+  if (hasRecentLapse(track)) return 'after_lapse';
+  return DAY_STAGES.findLast((stage) => stage.minDayCount <= track.currentDayCount).id;
 }
 
 /**

@@ -1,7 +1,7 @@
-import { hasWithdrawalRisk } from './quitPlan.js';
+import { hasWithdrawalRisk, isInWithdrawalPeriod } from './quitPlan.js';
+import { hasRecentLapse } from './quitProgress.js';
 
 const DAYS_PER_WEEK = 7;
-const RECENT_LAPSE_DAY_COUNT = 3;
 const MAX_ITEM_COUNT_PER_FOCUS = 5;
 
 // In descending priority.
@@ -22,15 +22,11 @@ export function matchesFocus(item, focus) {
   return focus === 'both' || item.focus === 'both' || item.focus === focus;
 }
 
-function hasRecentLapse({ runs, currentDayCount }) {
-  return runs.length > 1 && currentDayCount < RECENT_LAPSE_DAY_COUNT;
-}
-
 function isWithdrawalPossible({ profile, quitTracks }) {
   return profile.behaviours
     .filter(hasWithdrawalRisk)
     .map((behaviour) => quitTracks.find(({ quitPlan }) => quitPlan.behaviour === behaviour))
-    .some((track) => !track || track.currentDayCount < DAYS_PER_WEEK);
+    .some((track) => !track || isInWithdrawalPeriod(track));
 }
 
 function findSituationReason({ situation }, { profile, quitTracks }) {

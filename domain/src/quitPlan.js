@@ -6,9 +6,15 @@ import { dateSchema } from './records/fields.js';
 import { quitPlanSchema } from './records/journeySchemas.js';
 
 const YEAR_DAY_COUNT = 365;
+const WITHDRAWAL_DAY_COUNT = 7;
 
 export function hasWithdrawalRisk(behaviour) {
   return behaviour === 'alcohol' || behaviour === 'other';
+}
+
+/** Returns whether a Journey track has a withdrawal risk and its current run is under a week old. */
+export function isInWithdrawalPeriod({ quitPlan, currentDayCount }) {
+  return hasWithdrawalRisk(quitPlan?.behaviour) && currentDayCount < WITHDRAWAL_DAY_COUNT;
 }
 
 export function calculateYearlyCost(dailyCost) {

@@ -1,10 +1,10 @@
 import { DAY_MS } from './localDate.js';
 
-const DAY_THRESHOLDS = [1, 3, 7, 14, 30, 90, 180, 365];
+const RECENT_LAPSE_DAY_COUNT = 3;
 
 /** The thresholds of each kind of Milestone, ascending. */
 export const MILESTONE_THRESHOLDS = {
-  days: DAY_THRESHOLDS,
+  days: [1, 3, 7, 14, 30, 90, 180, 365],
   flows: [10, 50, 100],
   checkins: [7, 30, 100],
 };
@@ -45,6 +45,10 @@ export function calculateQuitProgress({ quitAt, lapses, now }) {
     maxDayCount: runs.reduce((maxDayCount, run) => Math.max(maxDayCount, run.dayCount), 0),
     totalDayCount: runs.reduce((totalDayCount, run) => totalDayCount + run.dayCount, 0),
   };
+}
+
+export function hasRecentLapse({ runs, currentDayCount }) {
+  return runs.length > 1 && currentDayCount < RECENT_LAPSE_DAY_COUNT;
 }
 
 function calculateSavedAmount({ dailyCost, currency }, dayCount) {

@@ -12,6 +12,7 @@ import {
 } from '../../domain/tests/recordBuilders.js';
 import { navigateTo, openApp, pressButton } from '../../tests/e2e/support/preview.js';
 import { captureScreen } from './support/captureScreen.js';
+import { scrollToHeading } from './support/scrollToHeading.js';
 
 const NOW = '2027-03-22T12:00:00.000Z';
 const PREMIUM_VALUES = { entitlement: buildEntitlement() };
@@ -33,10 +34,6 @@ async function openJourney(page, records, values) {
   await page.clock.install({ time: NOW });
   await openApp(page, { records, values });
   await page.getByRole('tab', { name: 'Journey' }).click();
-}
-
-async function scrollToHeading(page, name) {
-  await page.getByRole('heading', { name }).evaluate((element) => element.scrollIntoView());
 }
 
 test('the Journey with 90 days of records', async ({ page }) => {
@@ -198,6 +195,13 @@ test('guidance with Premium and no records', async ({ page }) => {
   await navigateTo(page, 'Guidance');
   await scrollToHeading(page, 'Try this');
   await captureScreen(page, 'journey-guidance-empty');
+});
+
+test('guidance in the first week without alcohol', async ({ page }) => {
+  const quitPlans = [buildQuitPlan({ behaviour: 'alcohol', quitAt: getPastInstant(1) })];
+  await openJourney(page, buildQuitRecords({ background: 'dawn', quitPlans }), PREMIUM_VALUES);
+  await navigateTo(page, 'Guidance');
+  await captureScreen(page, 'journey-guidance-withdrawal');
 });
 
 test('guidance without Premium', async ({ page }) => {

@@ -7,6 +7,7 @@ import {
 } from '../../domain/tests/recordBuilders.js';
 import { navigateTo, openApp, pressButton } from '../../tests/e2e/support/preview.js';
 import { captureScreen } from './support/captureScreen.js';
+import { scrollToHeading } from './support/scrollToHeading.js';
 
 async function openRoute(page, name, params) {
   const quitAt = addMilliseconds(new Date().toISOString(), -19 * DAY_MS);
@@ -21,10 +22,6 @@ async function openRoute(page, name, params) {
 
 function selectFilter(page, name) {
   return page.getByRole('radio', { name }).click();
-}
-
-function scrollToHeading(page, name) {
-  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
 }
 
 test('browsing the Library', async ({ page }) => {

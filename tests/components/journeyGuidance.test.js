@@ -5,7 +5,7 @@ import guidance from '../../content/locales/en/guidance.json';
 import { buildEntitlement } from '../../domain/tests/entitlementBuilder';
 import { buildPreferences } from '../../domain/tests/recordBuilders';
 import { buildReminder } from '../../domain/tests/reminderBuilder';
-import { buildEveningSessions, renderJourney } from '../support/journey';
+import { buildEveningSessions, buildQuitRecords, renderJourney } from '../support/journey';
 import { pressButton } from '../support/renderApp';
 
 describe('guidance content', () => {
@@ -92,6 +92,16 @@ describe('guidance without Premium', () => {
     await openPreview(5);
 
     expect(screen.getByText('Not enough data yet: 5 of 14 days')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['alcohol', '2027-03-16T09:00:00.000Z', 1],
+    ['alcohol', '2027-03-15T09:00:00.000Z', 0],
+    ['vaping', '2027-03-16T09:00:00.000Z', 0],
+  ])('for quitting %s at %s shows %i withdrawal warnings', async (behaviour, quitAt, expected) => {
+    await renderJourney({ route: ['Guidance'], records: buildQuitRecords({ behaviour, quitAt }) });
+
+    expect(screen.queryAllByText('Stopping suddenly can be dangerous')).toHaveLength(expected);
   });
 
   it('tells the paywall which feature led to it', async () => {

@@ -1,9 +1,11 @@
 import { findGuidancePatterns } from '@leeward/domain/guidance';
+import { isInWithdrawalPeriod } from '@leeward/domain/quitPlan';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEntitlement } from '../../../stores/premium/useEntitlement';
 import { usePreferences, useRecords } from '../../../stores/recordHooks';
 import { StepList } from '../../common/StepList';
+import { WithdrawalAdvice } from '../../common/WithdrawalAdvice';
 import { Card, Overline, Screen, StackHeader, Text } from '../../ui';
 import { MessageCard } from '../MessageCard';
 import { useJourneyTrack } from '../useJourneyTrack';
@@ -52,6 +54,7 @@ export function GuidanceScreen({ route }) {
   return (
     <Screen header={<StackHeader title={t('title')} subtitle={track.title} />}>
       <MessageCard overline={stage.name} title={stage.title} message={stage.summary} />
+      {isInWithdrawalPeriod(track) && <WithdrawalAdvice behaviour={track.quitPlan.behaviour} />}
       <Card>
         <Overline role="heading">{t('steps')}</Overline>
         <StepList steps={isPremium ? stage.steps : stage.steps.slice(0, FREE_STEP_COUNT)} />

@@ -8,13 +8,12 @@ week. Before you decide what it means, deal with the next hour.
 1. **Check that you are safe.** After a break, your body may not cope with an amount that it used
    to. If you feel very unwell, or someone is hard to wake, call your emergency number. Do not drive
    after drinking or using.
-2. **Put a full stop on it.** Leave the place, close the account or get rid of what is left.
+2. **Put a full stop on it.** Leave the place, close the account or get rid of what is left. There
+   is one exception: if you have gone back to heavy daily drinking, or to sedatives, speak to a
+   doctor before you stop, because withdrawal can be dangerous.
 3. **Look after your body.** Have some water, something to eat and a wash.
 4. **Tell one person.** "I slipped today and I'm stopping again. I just didn't want it to be a
    secret."
-
-There is one exception to stopping straight away. If you have gone back to heavy daily drinking, or
-to sedatives, speak to a doctor first, because withdrawal can be dangerous.
 
 ## The thought that does the damage
 
@@ -45,8 +44,8 @@ that happens again, then I will do this.
 
 ## Starting again
 
-Do it today, without waiting for Monday. Urges may be louder for a few days, so treat them like your
-first week, with simple plans and more company.
+Start as soon as it is safe, without waiting for Monday. Urges may be louder for a few days, so
+treat them like your first week, with simple plans and more company.
 
 If you record the slip in your Journey, the current count restarts, and your best run, your total
 days and your milestones all stay. Many people who have stopped for good had several goes first. If

@@ -1,17 +1,13 @@
-import { View } from 'react-native';
-import { Column, RADIUS, Row, Text, useStyles } from '../ui';
+import { StyleSheet } from 'react-native';
+import { Column, Row, Text } from '../ui';
+import { NumberBadge } from './NumberBadge';
 
 export function StepList({ steps }) {
-  const styles = useStyles(buildStyles);
   return (
     <Column gap="md">
       {steps.map((step, index) => (
         <Row key={step} gap="md" style={styles.step}>
-          <View aria-hidden style={styles.number}>
-            <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1}>
-              {index + 1}
-            </Text>
-          </View>
+          <NumberBadge number={index + 1} />
           <Text style={styles.text}>{step}</Text>
         </Row>
       ))}
@@ -19,15 +15,4 @@ export function StepList({ steps }) {
   );
 }
 
-const buildStyles = (colors) => ({
-  step: { alignItems: 'flex-start' },
-  text: { marginTop: 2 },
-  number: {
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.accentSurface,
-  },
-});
+const styles = StyleSheet.create({ step: { alignItems: 'flex-start' }, text: { marginTop: 1 } });

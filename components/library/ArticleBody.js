@@ -1,7 +1,7 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import Markdown, { hasParents, MarkdownIt } from 'react-native-markdown-display';
+import { NumberBadge } from '../common/NumberBadge';
 import { Card, Column, FONTS, Row, SPACING, Text } from '../ui';
-import { NumberBadge } from './NumberBadge';
 
 const markdownParser = MarkdownIt({ typographer: true });
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { NumberBadge } from '../common/NumberBadge';
 import { Banner, Button, Card, Column, Overline, Row, Text } from '../ui';
 import { ItemPage } from './ItemPage';
-import { NumberBadge } from './NumberBadge';
 import { SourceList } from './SourceList';
 
 function listOutlineRows(t, { id, breathing, steps, minuteCount }) {

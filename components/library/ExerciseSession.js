@@ -1,35 +1,12 @@
-import { SECOND_MS } from '@leeward/domain/localDate';
-import { startTimer, toggleTimer } from '@leeward/domain/timer';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../contexts/ServicesContext';
 import { BODY_DRAWINGS } from '../common/bodyDrawings';
-import { BreathingExercise } from '../common/BreathingExercise';
+import { BreathingSession } from '../common/BreathingSession';
 import { GuidedExercise } from '../common/GuidedExercise';
 import { useWakeLock } from '../common/useWakeLock';
 import { DRAWINGS, StackHeader, useBackButton } from '../ui';
 import { ITEM_DRAWINGS } from './drawings';
 
 const STEP_DRAWINGS = { ...DRAWINGS, ...BODY_DRAWINGS, ...ITEM_DRAWINGS };
-
-function BreathingSession({ header, exercise, onComplete }) {
-  const { t } = useTranslation('library');
-  const { clock } = useServices();
-  const { pace, durationSec } = exercise.breathing;
-  const [timer, setTimer] = useState(() =>
-    startTimer({ durationMs: durationSec * SECOND_MS, now: clock.getNow() }),
-  );
-  return (
-    <BreathingExercise
-      header={header}
-      pace={pace}
-      timer={timer}
-      nextLabel={t('exercise.finish')}
-      onToggle={() => setTimer(toggleTimer(timer, clock.getNow()))}
-      onComplete={onComplete}
-    />
-  );
-}
 
 function GuidedSession({ header, exercise: { id, steps }, onComplete }) {
   const { t } = useTranslation('library');
@@ -47,10 +24,21 @@ function GuidedSession({ header, exercise: { id, steps }, onComplete }) {
 }
 
 export function ExerciseSession({ exercise, onExit, onComplete }) {
+  const { t } = useTranslation('library');
   useWakeLock();
   useBackButton(onExit);
-  const Session = exercise.breathing ? BreathingSession : GuidedSession;
+  const header = <StackHeader onBack={onExit} />;
+
+  if (!exercise.breathing) {
+    return <GuidedSession header={header} exercise={exercise} onComplete={onComplete} />;
+  }
   return (
-    <Session header={<StackHeader onBack={onExit} />} exercise={exercise} onComplete={onComplete} />
+    <BreathingSession
+      header={header}
+      pace={exercise.breathing.pace}
+      durationSec={exercise.breathing.durationSec}
+      nextLabel={t('exercise.finish')}
+      onComplete={onComplete}
+    />
   );
 }

@@ -22,7 +22,8 @@ export function SearchResults({ query, onBrowse }) {
   const resultCountText = t('resultCount', { count: items.length });
   const risk = classifyMessageRisk(query);
   const isCrisis = isCrisisRisk(risk);
-  useAnnouncement(isCrisis ? t('crisisAnnouncement') : resultCountText);
+  // CrisisCard announces itself, and a second announcement would interrupt it.
+  useAnnouncement(isCrisis ? null : resultCountText);
 
   return (
     <>

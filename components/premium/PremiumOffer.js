@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useProducts } from '../../stores/premium/billingHooks';
-import { Button, Column, Screen, SPACING, Text } from '../ui';
+import { Button, Column, Screen, SPACING, Text, useIsTextEnlarged } from '../ui';
 import { BenefitList } from './BenefitList';
 import { CheckoutNotice } from './CheckoutNotice';
 import { PaywallHeader, PaywallTitle } from './PaywallHeader';
@@ -10,7 +10,6 @@ import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseButton } from './PurchaseButton';
 import { SuspensionBanner } from './SuspensionBanner';
-import { useIsTextEnlarged } from './useIsTextEnlarged';
 
 function RenewalTerms() {
   const { t } = useTranslation('premium');

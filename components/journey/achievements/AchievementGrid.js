@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING, Text, Touchable } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, Text, Touchable, useIsTextEnlarged } from '../../ui';
 import { AchievementBadge } from './AchievementBadge';
 import { AchievementSheet } from './AchievementSheet';
 
-const MAX_REGULAR_FONT_SCALE = 1.2;
 const ENLARGED_TEXT_COLUMN_COUNT = 2;
 
 function AchievementCell({ achievement, width, onPress }) {
@@ -40,8 +39,8 @@ function AchievementCell({ achievement, width, onPress }) {
 export function AchievementGrid({ achievements, columnCount }) {
   const [openCode, setOpenCode] = useState(null);
   const openAchievement = achievements.find(({ code }) => code === openCode);
-  const isTextEnlarged = useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
-  const cellWidth = `${Math.floor(100 / (isTextEnlarged ? ENLARGED_TEXT_COLUMN_COUNT : columnCount))}%`;
+  const cellsPerRow = useIsTextEnlarged() ? ENLARGED_TEXT_COLUMN_COUNT : columnCount;
+  const cellWidth = `${Math.floor(100 / cellsPerRow)}%`;
 
   return (
     <View style={styles.grid}>

@@ -1,7 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const MAX_REGULAR_FONT_SCALE = 1.3;
-
-export function useIsTextEnlarged() {
-  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
-}

@@ -5,12 +5,18 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { DEV_ENVIRONMENT } from './environment.js';
 
-async function readListeningUrl(stdout) {
-  for await (const line of createInterface({ input: stdout })) {
-    const url = /listening at (http:[^"]+)/.exec(line)?.[1];
-    if (url) return url;
+/** Resolves to the match of `pattern` in the next line of `stdout` that has one. */
+async function waitForMatch(stdout, pattern) {
+  const lines = createInterface({ input: stdout });
+  try {
+    for await (const line of lines) {
+      if (pattern.test(line)) return line.match(pattern);
+    }
+    throw new Error(`the server exited before it logged ${pattern}`);
+  } finally {
+    lines.close();
+    stdout.resume();
   }
-  throw new Error('the server exited before it logged its address');
 }
 
 /**
@@ -28,11 +34,12 @@ export async function startServerProcess({
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
-  const url = await readListeningUrl(child.stdout);
-  child.stdout.resume();
+  const waitForLog = (pattern) => waitForMatch(child.stdout, pattern);
+  const [, url] = await waitForLog(/listening at (http:[^"]+)/);
 
   return {
     url,
+    waitForLog,
     async measureResidentMb() {
       const { stdout } = await promisify(execFile)('ps', ['-o', 'rss=', '-p', String(child.pid)]);
       return Number(stdout) / 1024;

@@ -40,6 +40,8 @@ export function buildApp(services) {
     logController: new RequestLogController(),
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Fastify's 503 has no error code for the app, and a closing server can still answer.
+    return503OnClosing: false,
     trustProxy: services.config.TRUSTED_PROXIES,
   });
   app.setValidatorCompiler(validatorCompiler);

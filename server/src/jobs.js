@@ -9,6 +9,7 @@ import { pulseJobs } from './pulse/jobs.js';
 const JOB_CONCURRENCY = 2;
 const JOB_POOL_SIZE = 3;
 const MAX_JOB_ATTEMPT_COUNT = 3;
+const RESTART_DELAY_MS = 2000;
 
 /** Each job is `{ name, schedule, run(services) }`, where `schedule` is a cron pattern in UTC. */
 export const JOBS = [
@@ -29,13 +30,14 @@ function createWorkerLogger(logger) {
   });
 }
 
-/** Starts the worker. Each scheduled run goes to one instance. Resolves to graphile-worker's runner. */
-export function startJobs(services) {
-  return run({
+function buildRunnerOptions(services) {
+  return {
     connectionString: services.config.DATABASE_URL,
     maxPoolSize: JOB_POOL_SIZE,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Without batching, a failure to record a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createWorkerLogger(services.logger),
     taskList: Object.fromEntries(JOBS.map((job) => [job.name, () => job.run(services)])),
     parsedCronItems: parseCronItems(
@@ -45,5 +47,32 @@ export function startJobs(services) {
         options: { maxAttempts: MAX_JOB_ATTEMPT_COUNT },
       })),
     ),
-  });
+  };
+}
+
+/** Starts the worker. Each scheduled run goes to one instance. Resolves to `stopJobs()`. */
+export async function startJobs(services) {
+  let runner = null;
+  let restartTimeoutId = null;
+  let isStopped = false;
+
+  async function startRunner() {
+    runner = await run(buildRunnerOptions(services));
+    runner.promise.then(scheduleRestart, scheduleRestart);
+  }
+
+  // graphile-worker stops itself when the database is unreachable at the end of a job.
+  function scheduleRestart(error) {
+    runner = null;
+    if (isStopped) return;
+    services.logger.error({ err: error }, 'job worker is not running and will be restarted');
+    restartTimeoutId = setTimeout(() => startRunner().catch(scheduleRestart), RESTART_DELAY_MS);
+  }
+
+  await startRunner();
+  return async function stopJobs() {
+    isStopped = true;
+    clearTimeout(restartTimeoutId);
+    await runner?.stop();
+  };
 }

@@ -6,19 +6,12 @@ import { closeServices } from './services.js';
 export async function startServer({ app, services }) {
   const { config, logger } = services;
   await migrateDatabase({ databaseUrl: config.DATABASE_URL, logger });
-  const jobRunner = await startJobs(services);
+  const stopJobs = await startJobs(services);
   const url = await app.listen({ host: config.HOST, port: config.PORT });
-
-  // The rejection ends the process, so that it is restarted instead of running without its jobs.
-  let isStopping = false;
-  jobRunner.promise.then(() => {
-    if (!isStopping) throw new Error('jobRunner stopped before stopServer was called');
-  });
 
   // Requests and jobs in progress finish before their database connections close.
   async function stopServer() {
-    isStopping = true;
-    await Promise.allSettled([app.close(), jobRunner.stop()]);
+    await Promise.allSettled([app.close(), stopJobs()]);
     await closeServices(services);
   }
   return { url, stopServer };

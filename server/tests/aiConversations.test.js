@@ -30,8 +30,9 @@ describe('AI conversations', () => {
 
   it('returns the oldest messages on the last page', async () => {
     const user = await createAiUser(server, { isPremium: true });
-    for (let index = 0; index < 21; index += 1)
+    for (let index = 0; index < 21; index += 1) {
       await user.sendMessage({ text: `Message ${index}` });
+    }
     const { nextBefore } = await user.getJson(`${getConversationUrl(user)}/messages`);
 
     const page = await user.getJson(`${getConversationUrl(user)}/messages?before=${nextBefore}`);

@@ -59,6 +59,24 @@ describe('the daily AI allowance', () => {
     assert.equal(await user.getRemainingCount(), 9);
   });
 
+  it('makes no model call for a message that has the id of a reply', async () => {
+    const user = await createAiUser(server);
+    const { reply } = (await user.sendMessage()).json();
+
+    await user.sendMessage({ id: reply.id });
+
+    assert.equal(server.model.requests.length, 1);
+  });
+
+  it('does not return the reply that another user received for the same id', async () => {
+    const id = randomUUID();
+    await (await createAiUser(server)).sendMessage({ id, text: 'Private' });
+
+    const response = await (await createAiUser(server)).sendMessage({ id, text: 'Mine' });
+
+    assert.equal(response.json().userMessage.text, 'Mine');
+  });
+
   it('grants nothing for a change of time zone', async () => {
     const user = await createAiUser(server, { usedCount: 10 });
 

@@ -54,6 +54,18 @@ describe('POST /v1/auth/request-code', () => {
     );
   });
 
+  it('stores no hash from which the address can be guessed', async () => {
+    const email = createEmailAddress();
+
+    await requestCode(email);
+
+    const { rowCount } = await database.query(
+      'SELECT FROM rate_limits WHERE key_hash = sha256($1)',
+      [Buffer.from(`code_request:${email}`)],
+    );
+    assert.equal(rowCount, 0);
+  });
+
   it('refuses a sixth code for an address on another instance', async () => {
     const email = createEmailAddress();
     for (let index = 0; index < 5; index += 1) await requestCode(email);

@@ -15,10 +15,15 @@ import { createTestServer, createTestUser } from './support/testServer.js';
 const server = await createTestServer();
 
 describe('POST /v1/circles', () => {
-  it('gives the owner an 8-character code and an https link', async () => {
+  it('gives the owner an 8-character code', async () => {
     const { circle } = await createTestCircle(server);
 
     assert.match(circle.inviteCode, /^[2-9A-HJKMNP-Z]{8}$/);
+  });
+
+  it('gives the owner a link to the invitation page', async () => {
+    const { circle } = await createTestCircle(server);
+
     assert.equal(circle.inviteUrl, `https://leeward.example/invite/${circle.inviteCode}`);
   });
 
@@ -153,10 +158,15 @@ describe('POST /v1/circles/:circleId/invitation', () => {
 });
 
 describe('GET /invite/:inviteCode', () => {
-  it('shows the code and links to the app', async () => {
+  it('shows the code', async () => {
     const { body } = await server.app.inject('/invite/abcd2345');
 
     assert.match(body, />ABCD-2345</);
+  });
+
+  it('links to the app', async () => {
+    const { body } = await server.app.inject('/invite/abcd2345');
+
     assert.match(body, /href="leeward:\/\/join\/ABCD2345"/);
   });
 

@@ -103,13 +103,19 @@ describe('leaving', () => {
     const { circle, path, owner, member } = await createTestCircle(server);
 
     await Promise.all([owner, member].map((user) => user.sendRequest('POST', `${path}/leave`)));
+  });
+
+  it('voids the invite code by removing a member', async () => {
+    const { circle, path, owner, member } = await createTestCircle(server);
+
+    await owner.sendRequest('DELETE', `${path}/members/${member.id}`);
 
     assert.equal((await requestJoin(member, circle.inviteCode)).json().code, 'invite_unknown');
   });
 });
 
 describe('the owner', () => {
-  it('removes a member, who cannot return with the same code', async () => {
+  it('removes a member', async () => {
     const { circle, path, owner, member } = await createTestCircle(server);
 
     await owner.sendRequest('DELETE', `${path}/members/${member.id}`);

@@ -4,6 +4,7 @@ import { after, afterEach, describe, it } from 'node:test';
 import { joinCircleClient } from '../../dev/circleClient.js';
 import { startServerProcess } from '../../dev/serverProcess.js';
 import { buildFlowSession, buildPreferences } from '../../domain/tests/recordBuilders.js';
+import { findUser } from '../src/account/repository.js';
 import { createDatabase, runInTransaction } from '../src/database.js';
 import { buildChange, syncChanges } from './support/account.js';
 import { createTestCircle, fetchTexts } from './support/circles.js';
@@ -25,6 +26,10 @@ const instance = await startServerProcess({ databaseUrl: proxy.url });
 /** Resolves to a client whose socket closes once `instance` listens to the database again. */
 async function joinObserver() {
   return joinCircleClient(instance.url, (await createTestUser(server)).token);
+}
+
+function enqueueJob(jobName) {
+  return database.query('SELECT graphile_worker.add_job($1)', [jobName]);
 }
 
 describe('a server process that loses PostgreSQL', { timeout: 300_000 }, () => {
@@ -99,14 +104,21 @@ describe('a server process that loses PostgreSQL', { timeout: 300_000 }, () => {
     assert.deepEqual(await fetchTexts(member, circle), ['Hello']);
   });
 
-  it('runs jobs again afterwards', async () => {
-    await startOutage();
+  it('runs jobs again after an outage that interrupted one', async () => {
+    const user = await createTestUser(server);
+    const workerStop = instance.waitForLog(/job worker is not running/);
+    await interruptWrite(server, {
+      tableName: 'pulse_stats',
+      startWrite: () => enqueueJob('compute_pulse'),
+      injectFault: startOutage,
+    });
+    await workerStop;
     await endOutage();
+    await user.sendRequest('DELETE', '/v1/account');
 
-    await database.query("SELECT graphile_worker.add_job('compute_pulse')");
+    await enqueueJob('wipe_deleted_accounts');
 
-    const countPulseStats = async () => (await database.query('TABLE pulse_stats')).rowCount;
-    assert.equal(await waitUntil(countPulseStats), 1);
+    await assert.doesNotReject(waitUntil(async () => (await findUser(database, user.id)) === null));
   });
 });
 

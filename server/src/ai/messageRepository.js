@@ -57,11 +57,13 @@ export async function insertMessage(database, message) {
   return rows[0];
 }
 
-/** Resolves to `{ userMessage, reply }` if the message `messageId` has been answered, or to null. */
+/** Resolves to the stored `{ userMessage, reply }` of which `messageId` is one, or to null. */
 export async function findExchange(database, { userId, messageId }) {
   const { rows } = await database.query(
     `SELECT ${MESSAGE_COLUMNS_SQL} FROM ai_messages
-     WHERE user_id = $1 AND exchange_id = $2 ORDER BY sequence_number`,
+     WHERE user_id = $1
+       AND exchange_id = (SELECT exchange_id FROM ai_messages WHERE user_id = $1 AND id = $2)
+     ORDER BY sequence_number`,
     [userId, messageId],
   );
   const [userMessage, reply] = rows;

@@ -7,8 +7,9 @@ const FINAL_STATUSES = ['expired', 'refunded'];
 /** Returns when to ask the store about a subscription again: daily and at expiry, or null for never. */
 export function getNextCheckInstant({ tier, status, expiresAt, needsAcknowledgement, checkedAt }) {
   if (FINAL_STATUSES.includes(status)) return null;
-  if (status === 'pending' || needsAcknowledgement)
+  if (status === 'pending' || needsAcknowledgement) {
     return addMilliseconds(checkedAt, RETRY_INTERVAL_MS);
+  }
   if (tier === 'free') return addMilliseconds(checkedAt, DAY_MS);
 
   const remainingMs = getElapsedMs(checkedAt, expiresAt);

@@ -58,8 +58,9 @@ export function createGoogleVerifier(config, { fetchImplementation, timeoutMs })
       const url = `${purchasesUrl}/${path}/tokens/${encodeURIComponent(purchaseToken)}${action}`;
       return (await client.request({ url, ...options })).data;
     } catch ({ status }) {
-      if (!INVALID_TOKEN_STATUSES.includes(status))
+      if (!INVALID_TOKEN_STATUSES.includes(status)) {
         throw new StoreUnavailableError('google', status);
+      }
       throw new InvalidReceiptError(`Google Play refused the purchase token with status ${status}`);
     }
   }

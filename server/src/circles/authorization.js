@@ -4,8 +4,9 @@ import { findMember } from './memberRepository.js';
 /** Resolves to the CircleMember. A non-member gets the same error as for an unknown Circle. */
 export async function requireMember(database, { circleId, userId }) {
   const member = await findMember(database, { circleId, userId });
-  if (!member)
+  if (!member) {
     throw new HttpError(404, 'circle_not_found', 'circleId names no Circle of this user');
+  }
   return member;
 }
 

@@ -56,8 +56,9 @@ export function createBroadcaster({ database, eventBus, logger }) {
     try {
       const rows = await listMessagesToDeliver(database, { circleId, after: channel.cursor });
       for (const { recipientIds, ...message } of rows) {
-        if (message.sequenceNumber > channel.cursor)
+        if (message.sequenceNumber > channel.cursor) {
           sendMessage(channel, { message, recipientIds });
+        }
       }
     } catch (error) {
       handleFailure(channel.connections, error);

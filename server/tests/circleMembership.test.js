@@ -116,7 +116,7 @@ describe('leaving', () => {
 
 describe('the owner', () => {
   it('removes a member', async () => {
-    const { circle, path, owner, member } = await createTestCircle(server);
+    const { path, owner, member } = await createTestCircle(server);
 
     await owner.sendRequest('DELETE', `${path}/members/${member.id}`);
 

@@ -103,12 +103,6 @@ describe('leaving', () => {
     const { circle, path, owner, member } = await createTestCircle(server);
 
     await Promise.all([owner, member].map((user) => user.sendRequest('POST', `${path}/leave`)));
-  });
-
-  it('voids the invite code by removing a member', async () => {
-    const { circle, path, owner, member } = await createTestCircle(server);
-
-    await owner.sendRequest('DELETE', `${path}/members/${member.id}`);
 
     assert.equal((await requestJoin(member, circle.inviteCode)).json().code, 'invite_unknown');
   });
@@ -121,6 +115,13 @@ describe('the owner', () => {
     await owner.sendRequest('DELETE', `${path}/members/${member.id}`);
 
     assert.deepEqual(await fetchCircles(member), []);
+  });
+
+  it('voids the invite code by removing a member', async () => {
+    const { circle, path, owner, member } = await createTestCircle(server);
+
+    await owner.sendRequest('DELETE', `${path}/members/${member.id}`);
+
     assert.equal((await requestJoin(member, circle.inviteCode)).json().code, 'invite_unknown');
   });
 

@@ -1,6 +1,8 @@
 import { MAX_NOTE_LENGTH } from '@leeward/domain/limits';
+import { classifyMessageRisk, isCrisisRisk } from '@leeward/domain/messageRisk';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { RiskNotice } from '../common/RiskNotice';
+import { CrisisCard } from '../common/CrisisCard';
 import { SuggestionList } from '../common/SuggestionList';
 import {
   Button,
@@ -55,15 +57,34 @@ function SubmitButton({ step, onPress }) {
   );
 }
 
+function SafetyPlanButton() {
+  const { t } = useTranslation('tools');
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('form.safetyPlan')}
+      icon="shield"
+      onPress={() => navigation.navigate('SafetyPlan')}
+    />
+  );
+}
+
+function classifyAnswers(answers) {
+  return classifyMessageRisk(answers.filter(Boolean).join('\n'));
+}
+
 /**
  * The current step of a `form` from useGuidedForm. `recapName` is an earlier answer to show again,
- * and `children` follow the text field. The optional `footer` replaces the button that advances.
+ * and `children` follow the text field. `subjectName` is an answer that later steps ask the user to
+ * imagine or argue for. If it suggests a crisis, the step leads to the safety plan instead.
  */
-export function GuidedStep({ form, recapName, footer, children }) {
+export function GuidedStep({ form, recapName, subjectName, children }) {
   const { t } = useTranslation('tools');
   const isTall = useIsTallWindow();
   const { collection, step, values } = form;
-  const visibleAnswers = [values[recapName], step.text].filter(Boolean);
+  const risk = classifyAnswers([values[recapName], step.text]);
+  const isCrisis = isCrisisRisk(risk);
+  const isSubjectUnsafe = isCrisis && isCrisisRisk(classifyAnswers([values[subjectName]]));
   const textKey = `${collection}.steps.${step.name}`;
   const translateList = (name) =>
     t(`${textKey}.${name}`, { returnObjects: true, defaultValue: [] });
@@ -79,7 +100,13 @@ export function GuidedStep({ form, recapName, footer, children }) {
     <Screen
       key={step.name}
       header={header}
-      footer={footer || <SubmitButton step={step} onPress={form.submitStep} />}
+      footer={
+        isSubjectUnsafe ? (
+          <SafetyPlanButton />
+        ) : (
+          <SubmitButton step={step} onPress={form.submitStep} />
+        )
+      }
     >
       <Column gap="lg">
         <Column gap="sm">
@@ -103,10 +130,18 @@ export function GuidedStep({ form, recapName, footer, children }) {
           error={step.error}
           onChangeText={step.setText}
         />
-        <RiskNotice text={visibleAnswers.join('\n')} />
-        {children}
-        <StepSuggestions step={step} title={t('form.ideas')} suggestions={translateList('ideas')} />
-        <QuestionList questions={translateList('questions')} />
+        {isCrisis && <CrisisCard risk={risk} />}
+        {!isSubjectUnsafe && (
+          <>
+            {children}
+            <StepSuggestions
+              step={step}
+              title={t('form.ideas')}
+              suggestions={translateList('ideas')}
+            />
+            <QuestionList questions={translateList('questions')} />
+          </>
+        )}
       </Column>
     </Screen>
   );

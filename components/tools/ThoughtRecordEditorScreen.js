@@ -30,7 +30,7 @@ export function ThoughtRecordEditorScreen() {
   const { step } = form;
   const isAfterThought = step.index > STEP_NAMES.indexOf('thought');
   return (
-    <GuidedStep form={form} recapName={isAfterThought ? 'thought' : null}>
+    <GuidedStep form={form} recapName={isAfterThought ? 'thought' : null} subjectName="thought">
       {step.name === 'situation' && <TriggerSuggestions step={step} />}
       {step.name === 'thought' && <BeliefRating form={form} name="beliefBefore" />}
       {step.name === 'balancedThought' && <BeliefRating form={form} name="beliefAfter" />}

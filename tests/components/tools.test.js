@@ -160,15 +160,33 @@ describe('a draft', () => {
   });
 });
 
-describe('the thought record', () => {
-  it('shows the crisis line when the thought suggests self-harm', async () => {
-    await renderWithPremium('ThoughtRecordEditor');
+describe('an answer that suggests self-harm', () => {
+  it.each(['UrgePlanEditor', 'ThoughtRecordEditor', 'UrgeProjectionEditor'])(
+    'shows the crisis line in %s',
+    async (routeName) => {
+      await renderWithPremium(routeName);
 
-    await typeAnswers(['', 'I want to kill myself']);
+      await typeAnswers(['I want to cut myself']);
 
-    expect(screen.getByRole('button', { name: 'Call Samaritans' })).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Call Samaritans' })).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
+    ['UrgePlanEditor', 'Next', ['I want to cut myself']],
+    ['ThoughtRecordEditor', 'Open my safety plan', ['', 'I want to kill myself']],
+    ['UrgeProjectionEditor', 'Open my safety plan', ['I want to cut myself']],
+  ])('is followed in %s by "%s"', async (routeName, expected, answers) => {
+    await renderWithPremium(routeName);
+
+    await typeAnswers(answers);
+
+    const button = screen.getByRole('button', { name: /^(Next|Open my safety plan)$/ });
+    expect(button).toHaveAccessibleName(expected);
   });
+});
 
+describe('the thought record', () => {
   it('stores skipped steps and an untouched rating as null', async () => {
     const { services } = await renderWithPremium('ThoughtRecordEditor');
 
@@ -201,26 +219,6 @@ describe('Play it forward', () => {
     expect(readStoredRecords(services, 'urgeProjections')).toMatchObject([
       { urge: 'Bet', resistedOutcome: 'I’m a day closer to my goal: Save money' },
     ]);
-  });
-
-  it('shows the crisis line for an urge to self-harm', async () => {
-    await renderWithPremium('UrgeProjectionEditor');
-
-    await typeAnswers(['I want to cut myself']);
-
-    expect(screen.getByRole('button', { name: 'Call Samaritans' })).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['I want a drink', 'Next'],
-    ['I want to cut myself', 'Open my safety plan'],
-  ])('follows the urge "%s" with only "%s"', async (urge, expected) => {
-    await renderWithPremium('UrgeProjectionEditor');
-
-    await typeAnswers([urge]);
-
-    const button = screen.getByRole('button', { name: /^(Next|Open my safety plan)$/ });
-    expect(button).toHaveAccessibleName(expected);
   });
 
   it("suggests the urge of the user's behaviour", async () => {

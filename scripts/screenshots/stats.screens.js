@@ -9,6 +9,7 @@ import {
 } from '../../domain/tests/recordBuilders.js';
 import { navigateTo, openApp, pressButton } from '../../tests/e2e/support/preview.js';
 import { captureScreen } from './support/captureScreen.js';
+import { scrollToHeading } from './support/scrollToHeading.js';
 
 const now = new Date().toISOString();
 const localDate = getLocalDate(now);
@@ -70,7 +71,7 @@ test('stats when flows end worse', async ({ page }) => {
     buildFlowSession({ localDate, outcome, intensityEnd: 8 }),
   );
   await openScreen(page, 'Stats', { records: { profiles, flowSessions } });
-  await page.getByRole('button', { name: 'Support services' }).scrollIntoViewIfNeeded();
+  await scrollToHeading(page, '3 flows in the last 7 days');
   await captureScreen(page, 'stats-support');
 });
 

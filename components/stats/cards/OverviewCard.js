@@ -4,8 +4,8 @@ import { SkyCard } from '../../common/SkyCard';
 import { useFormatters } from '../../common/useFormatters';
 import { Column, Row, Text } from '../../ui';
 
-// Three longer numbers do not fit on one line in the display size.
-const MAX_DISPLAY_SIZE_COUNT = 999;
+// Three longer numbers run together on a small phone in the display size.
+const MAX_DISPLAY_SIZE_COUNT = 99;
 
 export function OverviewCard({ statistics: { period, flows, checkInCount, activeDateCount } }) {
   const { t } = useTranslation('stats', { keyPrefix: 'overview' });

@@ -25,7 +25,7 @@ function AccountMenuRow(props) {
   const { t } = useTranslation('panicFlow');
   const { isSignedIn } = useAccount();
   if (isSignedIn) return <MenuRow {...props} />;
-  return <MenuRow subtitle={t(`next.${props.name}.guestSubtitle`)} {...props} />;
+  return <MenuRow subtitle={t('next.accountRequired')} {...props} />;
 }
 
 export function NextMenu({ session, onRestart }) {

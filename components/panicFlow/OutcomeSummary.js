@@ -13,6 +13,7 @@ import {
   SPACING,
   Text,
   useAnnouncement,
+  useIsTallWindow,
 } from '../ui';
 
 function IntensityChange({ intensityStart, intensityEnd }) {
@@ -36,6 +37,7 @@ function IntensityChange({ intensityStart, intensityEnd }) {
 export function OutcomeSummary({ session, topInset }) {
   const { t } = useTranslation('panicFlow');
   const hasWriteError = useStore(useStores().persistenceStore, (state) => state.hasWriteError);
+  const isTall = useIsTallWindow();
   const variant = needsSupport(session) ? 'support' : session.outcome;
   const minuteCount = Math.max(
     1,
@@ -51,7 +53,7 @@ export function OutcomeSummary({ session, topInset }) {
         hasSun: variant === 'better',
         isDimmed: variant === 'support',
       }}
-      style={[styles.card, { paddingTop: topInset + 44 }]}
+      style={[styles.card, { paddingTop: topInset + (isTall ? 44 : SPACING.lg) }]}
     >
       <LightStatusBar />
       <Overline isCentered>
@@ -60,7 +62,7 @@ export function OutcomeSummary({ session, topInset }) {
           outcome: t(`options:outcomes.${session.outcome}`),
         })}
       </Overline>
-      <Text variant="display" role="heading" isCentered>
+      <Text variant={isTall ? 'display' : 'title'} role="heading" isCentered>
         {t(`summary.${variant}.title`)}
       </Text>
       {isChangeShown ? (

@@ -5,7 +5,16 @@ import { useIsAppLocked } from '../../stores/deviceHooks';
 import { useRecords } from '../../stores/recordHooks';
 import { GuidedExercise } from '../common/GuidedExercise';
 import { RiskNotice } from '../common/RiskNotice';
-import { Button, Card, Column, LineIllustration, Text, useBackButton, useStyles } from '../ui';
+import {
+  Button,
+  Card,
+  Column,
+  LineIllustration,
+  Text,
+  useBackButton,
+  useIsTextEnlarged,
+  useStyles,
+} from '../ui';
 import { FlowHeader } from './FlowHeader';
 import { QuestionScreen } from './QuestionScreen';
 import { buildResetExercise } from './resetExercises';
@@ -14,13 +23,14 @@ function ExerciseTile({ ranking, isFirst, onPress }) {
   const { t } = useTranslation('panicFlow');
   const styles = useStyles(buildStyles);
   const { title, summary, steps } = buildResetExercise(t, ranking.exerciseId);
+  const flexBasis = useIsTextEnlarged() ? '100%' : '45%';
   const hasHelped = ranking.isRanked && ranking.helpedCount > 0;
   const caption = hasHelped ? t('reset.helped', ranking) : summary;
   return (
     <Card
       label={`${title}, ${caption}`}
       onPress={onPress}
-      style={[styles.tile, hasHelped && isFirst && styles.recommendedTile]}
+      style={[styles.tile, { flexBasis }, hasHelped && isFirst && styles.recommendedTile]}
     >
       <LineIllustration drawing={steps[0].drawing} size={60} />
       <Column>
@@ -80,7 +90,6 @@ export function ResetStep({ flow, actions }) {
 const buildStyles = (colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   tile: {
-    flexBasis: '45%',
     flexGrow: 1,
     minHeight: 150,
     justifyContent: 'space-between',

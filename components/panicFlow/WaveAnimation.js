@@ -84,27 +84,29 @@ function WaveDrawing({ width, height, countdown, layerColors }) {
           strokeWidth={3}
         />
       </Svg>
-      <DriftingLayer
-        {...layerProps}
-        yRatio={0.72}
-        phase={2}
-        periodSec={19}
-        color={layerColors[1]}
-      />
-      <DriftingLayer
-        {...layerProps}
-        yRatio={0.82}
-        phase={4.5}
-        periodSec={14}
-        color={layerColors[2]}
-      />
-      <DriftingLayer
-        {...layerProps}
-        yRatio={0.92}
-        phase={0.5}
-        periodSec={10}
-        color={layerColors[3]}
-      />
+      <View style={styles.driftingLayers}>
+        <DriftingLayer
+          {...layerProps}
+          yRatio={0.72}
+          phase={2}
+          periodSec={19}
+          color={layerColors[1]}
+        />
+        <DriftingLayer
+          {...layerProps}
+          yRatio={0.82}
+          phase={4.5}
+          periodSec={14}
+          color={layerColors[2]}
+        />
+        <DriftingLayer
+          {...layerProps}
+          yRatio={0.92}
+          phase={0.5}
+          periodSec={10}
+          color={layerColors[3]}
+        />
+      </View>
       <Animated.View
         style={[
           styles.layer,
@@ -137,6 +139,7 @@ export function WaveAnimation(props) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 165, overflow: 'hidden' },
+  container: { flexGrow: 1, minHeight: 110 },
+  driftingLayers: { position: 'absolute', inset: 0, overflow: 'hidden' },
   layer: { position: 'absolute', top: 0, left: 0 },
 });

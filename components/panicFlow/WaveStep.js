@@ -11,6 +11,7 @@ import { useTimer } from '../common/useTimer';
 import {
   Button,
   Column,
+  Divider,
   IntensitySlider,
   LANDSCAPE_PALETTES,
   LandscapeBackdrop,
@@ -50,14 +51,26 @@ export function WaveStep({ flow, actions }) {
     actions.completeStep();
   }
 
+  // The rating is required, so the slider stays in view at any window and text size.
   const footer = (
-    <TimerControls
-      countdown={countdown}
-      hasSound={false}
-      onToggle={actions.toggleTimer}
-      onExtend={actions.extendTimer}
-      onNext={handleNext}
-    />
+    <Column gap="sm" style={[styles.controls, { backgroundColor: layers[3] }]}>
+      <IntensitySlider
+        label={t('wave.question')}
+        hint={ratingHint}
+        minLabel={t('intensity.min')}
+        maxLabel={t('intensity.max')}
+        value={flow.session.intensityStart}
+        onChange={(intensityStart) => actions.saveAnswers({ intensityStart })}
+      />
+      <Divider />
+      <TimerControls
+        countdown={countdown}
+        hasSound={false}
+        onToggle={actions.toggleTimer}
+        onExtend={actions.extendTimer}
+        onNext={handleNext}
+      />
+    </Column>
   );
   return (
     <LandscapeBackdrop horizonRatio={0.51} hasSun={false}>
@@ -66,25 +79,16 @@ export function WaveStep({ flow, actions }) {
           <ExerciseHeading title={t('wave.title')} subtitle={guidance} isCentered />
         </View>
         <WaveAnimation countdown={countdown} layerColors={layers} />
-        <Column gap="sm" style={[styles.panel, { backgroundColor: layers[3] }]}>
-          {whyVideo && (
-            <Button
-              label={t('next.why.title')}
-              icon="play"
-              variant="secondary"
-              isCompact
-              onPress={() => navigation.navigate('WhyPlayer')}
-            />
-          )}
-          <IntensitySlider
-            label={t('wave.question')}
-            hint={ratingHint}
-            minLabel={t('intensity.min')}
-            maxLabel={t('intensity.max')}
-            value={flow.session.intensityStart}
-            onChange={(intensityStart) => actions.saveAnswers({ intensityStart })}
+        {whyVideo && (
+          <Button
+            label={t('next.why.title')}
+            icon="play"
+            variant="secondary"
+            isCompact
+            onPress={() => navigation.navigate('WhyPlayer')}
+            style={[styles.whyButton, { backgroundColor: layers[3] }]}
           />
-        </Column>
+        )}
       </Screen>
     </LandscapeBackdrop>
   );
@@ -93,5 +97,11 @@ export function WaveStep({ flow, actions }) {
 const styles = StyleSheet.create({
   content: { gap: 0, paddingHorizontal: 0, paddingBottom: 0 },
   heading: { paddingHorizontal: SPACING.screen },
-  panel: { marginTop: -1, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
+  whyButton: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center' },
+  // The negative margins cover the footer's padding, so that the background joins the wave.
+  controls: {
+    marginTop: -SPACING.sm - 1,
+    marginHorizontal: -SPACING.screen,
+    paddingHorizontal: SPACING.screen,
+  },
 });

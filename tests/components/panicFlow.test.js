@@ -145,7 +145,9 @@ describe('Next menu', () => {
 
     await completePanicFlow();
 
-    expect(screen.getByText('AI companion, with a free account')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Talk it through, Needs a free account' }),
+    ).toBeOnTheScreen();
   });
 
   it('starts a second session from "Another flow"', async () => {

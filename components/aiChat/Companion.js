@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useAiChatActions } from '../../stores/aiChat/aiChatHooks';
 import { AiContextSheet } from '../common/AiContextSheet';
 import { ChatScreen } from '../common/chat/ChatScreen';
-import { IconButton, TabHeader, useIsTallWindow } from '../ui';
+import { IconButton, TabHeader } from '../ui';
 import { CompanionBanner } from './CompanionBanner';
 import { CompanionComposer } from './CompanionComposer';
 import { ConversationPlaceholder } from './ConversationPlaceholder';
 import { ConversationView } from './ConversationView';
 import { useCompanion } from './useCompanion';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 function CompanionHeader() {
   const { t } = useTranslation('aiChat');
   const navigation = useNavigation();
   const { openConversation } = useAiChatActions();
-  const disclosure = t(useIsTallWindow() ? 'disclosure' : 'disclosureShort');
+  const disclosure = t(useIsCompactLayout() ? 'disclosureShort' : 'disclosure');
 
   function startNewConversation() {
     navigation.setParams({ flowSessionId: undefined });

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { SessionExpiredBanner } from '../common/SessionExpiredBanner';
-import { Banner, SPACING, useIsTallWindow } from '../ui';
+import { Banner, SPACING } from '../ui';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 function AllowanceBanner({ allowance: { tier, dailyLimit, remainingCount }, hasRecentCrisis }) {
   const { t } = useTranslation('aiChat', { keyPrefix: 'allowance' });
   const navigation = useNavigation();
-  const isTallWindow = useIsTallWindow();
+  const isCompact = useIsCompactLayout();
   const isUsedUp = remainingCount === 0;
 
   if (hasRecentCrisis) return isUsedUp && <Banner icon="life-buoy" message={t('usedInCrisis')} />;
@@ -18,7 +19,7 @@ function AllowanceBanner({ allowance: { tier, dailyLimit, remainingCount }, hasR
   return (
     <Banner
       variant="accent"
-      message={t(isTallWindow ? 'remaining' : 'remainingShort', { remainingCount, dailyLimit })}
+      message={t(isCompact ? 'remainingShort' : 'remaining', { remainingCount, dailyLimit })}
       action={{
         label: t('getMore'),
         onPress: () => navigation.navigate('Paywall', { feature: 'ai' }),

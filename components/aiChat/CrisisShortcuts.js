@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { SuggestionRow } from '../common/chat/SuggestionChips';
+import { StyleSheet } from 'react-native';
 import { DialButton } from '../common/dialler';
 import { useSupportRegion } from '../common/useSupportRegion';
+import { Row, SPACING } from '../ui';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 /** Keeps the calls of the crisis card in reach after later messages have scrolled it away. */
 export function CrisisShortcuts({ risk }) {
@@ -10,6 +12,7 @@ export function CrisisShortcuts({ risk }) {
     emergencyNumber,
     crisisLines: [crisisLine],
   } = useSupportRegion();
+  const icon = useIsCompactLayout() ? undefined : 'phone';
   const calls = [
     risk === 'self_harm' &&
       crisisLine && { number: crisisLine.number, label: t('call', crisisLine) },
@@ -20,10 +23,12 @@ export function CrisisShortcuts({ risk }) {
   ].filter(Boolean);
 
   return (
-    <SuggestionRow>
+    <Row isWrapping style={styles.row}>
       {calls.map((call) => (
-        <DialButton key={call.number} icon="phone" variant="danger" isCompact {...call} />
+        <DialButton key={call.number} icon={icon} variant="danger" isCompact {...call} />
       ))}
-    </SuggestionRow>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACING.screen } });

@@ -22,7 +22,8 @@ describe('sending a message to the companion', () => {
 
     await sendMessage('Hello');
 
-    expect(screen.getByText('6 of 10 free messages left today')).toBeOnTheScreen();
+    // The Jest preset has a fontScale of 2, which selects the short text.
+    expect(screen.getByText('6 of 10 left today')).toBeOnTheScreen();
   });
 
   it("carries the phone's consent and sharing flags", async () => {

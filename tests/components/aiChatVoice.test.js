@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listRequests } from '../support/account';
+import { createDeferred, listRequests } from '../support/account';
 import {
   createFailingHandler,
   MESSAGE_ROUTE,
@@ -49,6 +49,27 @@ describe('a voice message', () => {
     await sendRecording();
 
     expect(services.speech.utterances).toEqual(expectedUtterances);
+  });
+
+  it('is not answered aloud once the app has locked', async () => {
+    const transcription = createDeferred();
+    const { services } = await renderCompanion({
+      handlers: { [TRANSCRIPTION_ROUTE]: () => transcription.promise },
+      deviceValues: { isAppLockEnabled: true },
+    });
+    await pressButton('Unlock');
+    await pressButton('Record a voice message');
+    await advanceTime(1000);
+    await sendRecording();
+    await runAction(() => services.appState.setStatus('background'));
+    await advanceTime(600_000);
+    await runAction(() => services.appState.setStatus('active'));
+
+    await runAction(() => transcription.resolve({ text: 'I feel shaky' }));
+    await advanceTime(10);
+
+    expect(listRequests(services, MESSAGE_ROUTE)).toHaveLength(1);
+    expect(services.speech.utterances).toEqual([]);
   });
 
   it('leaves no audio file behind', async () => {

@@ -1,8 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, SPACING } from '../../ui';
 
-/** One scrolling line of controls above the composer. */
-export function SuggestionRow({ children }) {
+/** A scrolling line above the composer. Each of `suggestions` is `{ label, icon?, onPress }`. */
+export function SuggestionChips({ suggestions }) {
+  if (suggestions.length === 0) return null;
   return (
     <ScrollView
       horizontal
@@ -11,20 +12,10 @@ export function SuggestionRow({ children }) {
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {children}
-    </ScrollView>
-  );
-}
-
-/** Each of `suggestions` is `{ label, icon?, onPress }`. */
-export function SuggestionChips({ suggestions }) {
-  if (suggestions.length === 0) return null;
-  return (
-    <SuggestionRow>
       {suggestions.map((suggestion) => (
         <Chip key={suggestion.label} role="button" {...suggestion} />
       ))}
-    </SuggestionRow>
+    </ScrollView>
   );
 }
 

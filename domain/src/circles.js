@@ -4,6 +4,11 @@ export const MAX_CIRCLE_MESSAGE_LENGTH = 2000;
 export const MAX_UNREAD_COUNT = 99;
 export const MESSAGE_PAGE_SIZE = 50;
 
+/** Returns whether `profile` has completed onboarding as a member, and not as a supporter. */
+export function hasOwnJourney(profile) {
+  return profile.role === 'member' && profile.onboardingCompletedAt !== null;
+}
+
 /** Returns the profile changes that let someone with no onboarding of their own skip it. */
 export function getSupporterProfileChanges({ profile, now }) {
   if (profile.onboardingCompletedAt) return null;

@@ -16,7 +16,7 @@ import { CircleConversation } from './CircleConversation';
 
 const DOUBLE_TAP_WINDOW_MS = SECOND_MS / 2;
 
-function QuickReplies({ circleId, onSend }) {
+function QuickReplies({ circle: { id: circleId, members }, onSend }) {
   const { t } = useTranslation('circles');
   const navigation = useNavigation();
   const { clock } = useServices();
@@ -31,7 +31,8 @@ function QuickReplies({ circleId, onSend }) {
     onSend(text);
   }
 
-  const replies = t('chat.quickReplies', { returnObjects: true }).map((text) => ({
+  const replyTexts = members.length > 1 ? t('chat.quickReplies', { returnObjects: true }) : [];
+  const replies = replyTexts.map((text) => ({
     label: text,
     onPress: () => sendReply(text),
   }));
@@ -65,7 +66,7 @@ function CircleChat({ circle }) {
     <ChatScreen header={<StackHeader title={name} subtitle={subtitle} actions={detailsButton} />}>
       <ChatNotices circle={circle} />
       <CircleConversation circle={circle} />
-      <QuickReplies circleId={circleId} onSend={sendText} />
+      <QuickReplies circle={circle} onSend={sendText} />
       <Composer
         draftName={`circleDraft:${circleId}`}
         placeholder={t('placeholder')}

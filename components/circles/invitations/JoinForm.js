@@ -38,7 +38,7 @@ export function JoinForm({ initialText }) {
       <ScreenIntroduction
         drawing={CIRCLE_DRAWINGS.envelope}
         title={t('join.title')}
-        message={t('join.message')}
+        message={t(form.invitation ? 'join.foundMessage' : 'join.message')}
       />
       <TextField
         label={t('inviteCode')}
@@ -54,7 +54,7 @@ export function JoinForm({ initialText }) {
         onSubmitEditing={form.submitForm}
       />
       {form.invitation && <InvitationPreview invitation={form.invitation} />}
-      {form.invitation && form.hasOwnJourney && (
+      {form.invitation && form.canChooseRole && (
         <SwitchRow
           icon="heart"
           title={t('join.supporter')}

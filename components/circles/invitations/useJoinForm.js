@@ -1,4 +1,4 @@
-import { getSupporterProfileChanges } from '@leeward/domain/circles';
+import { getSupporterProfileChanges, hasOwnJourney } from '@leeward/domain/circles';
 import { parseInviteCode } from '@leeward/domain/inviteCode';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -18,8 +18,8 @@ export function useJoinForm(initialText) {
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(initialText !== '');
   const [isSupporter, setIsSupporter] = useState(false);
-  const hasOwnJourney = profile.role === 'member' && profile.onboardingCompletedAt !== null;
-  const role = hasOwnJourney && !isSupporter ? 'member' : 'supporter';
+  const canChooseRole = hasOwnJourney(profile);
+  const role = canChooseRole && !isSupporter ? 'member' : 'supporter';
 
   const inviteCode = parseInviteCode(text);
   const preview = useInvitationPreview(inviteCode);
@@ -59,7 +59,7 @@ export function useJoinForm(initialText) {
   return {
     text,
     changeText,
-    hasOwnJourney,
+    canChooseRole,
     isSupporter,
     setIsSupporter,
     invitation: join.isError ? undefined : preview.data,

@@ -1,3 +1,4 @@
+import { hasOwnJourney } from '../circles.js';
 import { MAX_STORED_PLAN_ITEM_COUNT } from '../limits.js';
 import { parsePhoneNumber } from '../phoneNumber.js';
 import { getNextTimestamp } from './timestamps.js';
@@ -14,10 +15,6 @@ function mergePlanItems(accountItems, guestItems, getKey = (text) => text.toLowe
   const accountKeys = new Set(accountItems.map(getKey));
   const newItems = guestItems.filter((item) => !accountKeys.has(getKey(item)));
   return [...accountItems, ...newItems].slice(0, MAX_STORED_PLAN_ITEM_COUNT);
-}
-
-function hasOwnJourney(profile) {
-  return profile.role === 'member' && profile.onboardingCompletedAt !== null;
 }
 
 function mergeProfiles(account, guest) {

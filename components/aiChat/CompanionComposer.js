@@ -1,10 +1,12 @@
 import { MAX_AI_MESSAGE_LENGTH } from '@leeward/domain/aiChat';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts/ServicesContext';
 import { DRAFT_VALUE_NAME } from '../../stores/aiChat/aiChatStore';
 import { usePreferences } from '../../stores/recordHooks';
 import { Composer } from '../common/chat/Composer';
+import { Button } from '../ui';
 import { MicrophoneButton } from './MicrophoneButton';
 import { RecordingMeter } from './RecordingMeter';
 import { useVoiceInput } from './useVoiceInput';
@@ -12,6 +14,7 @@ import { VoiceFailure } from './VoiceFailure';
 
 export function CompanionComposer({ companion }) {
   const { t } = useTranslation('aiChat');
+  const navigation = useNavigation();
   const { haptics } = useServices();
   const preferences = usePreferences();
   const voiceStore = useVoiceInput();
@@ -22,6 +25,8 @@ export function CompanionComposer({ companion }) {
   // Offline, only typed text can be checked for a crisis.
   const isOffline = companion.blockingCode === 'offline';
   const isVoiceAvailable = isMeterShown || (companion.status.isVoiceAvailable && !isOffline);
+  // While the model is out of reach, nothing catches a crisis that the classifier misses.
+  const isSupportLinkShown = Boolean(companion.blockingCode) && !companion.recentCrisisRisk;
 
   function handleSend(text) {
     voiceStore.getState().dismissError();
@@ -37,6 +42,15 @@ export function CompanionComposer({ companion }) {
 
   return (
     <>
+      {isSupportLinkShown && (
+        <Button
+          label={t('urgentHelp')}
+          icon="phone"
+          variant="plain"
+          isCompact
+          onPress={() => navigation.navigate('SupportServices')}
+        />
+      )}
       <VoiceFailure voiceStore={voiceStore} />
       <Composer
         draftName={DRAFT_VALUE_NAME}

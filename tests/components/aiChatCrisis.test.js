@@ -48,6 +48,15 @@ describe('a crisis message', () => {
     expect(services.links.openedUrls).toEqual(['tel:999']);
   });
 
+  it('leads to the emergency number while offline, without a flagged message', async () => {
+    const { services } = await renderCompanion();
+    await runAction(() => services.network.setOffline(true));
+
+    await pressButton('Urgent? Speak to a person now');
+
+    expect(screen.getByRole('button', { name: 'Call 999' })).toBeOnTheScreen();
+  });
+
   it('shows the support card when only the model found the risk', async () => {
     await renderCompanion({
       handlers: { [MESSAGE_ROUTE]: createReplyHandler({ risk: 'self_harm' }) },

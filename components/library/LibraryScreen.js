@@ -3,12 +3,12 @@ import { MAX_LABEL_LENGTH } from '@leeward/domain/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIBRARY_ITEMS, TOPICS } from '../../content/library/catalog';
-import { Column, IconButton, Row, Screen, StackHeader, TextField } from '../ui';
-import { FilterChips } from './FilterChips';
+import { Column, IconButton, Row, Screen, SegmentedControl, StackHeader, TextField } from '../ui';
 import { ItemSection } from './ItemSection';
 import { Recommendations } from './Recommendations';
-import { SavedItems } from './SavedItems';
 import { SearchResults } from './SearchResults';
+
+const FILTERS = ['forYou', 'anxiety', 'cravings', 'exercises'];
 
 function SearchField({ query, onChange }) {
   const { t } = useTranslation('library', { keyPrefix: 'search' });
@@ -32,10 +32,9 @@ function SearchField({ query, onChange }) {
   );
 }
 
-function FilteredItems({ filter, onBrowse }) {
+function FilteredItems({ filter }) {
   const { t } = useTranslation('library');
   if (filter === 'forYou') return <Recommendations />;
-  if (filter === 'saved') return <SavedItems onBrowse={onBrowse} />;
 
   const items = LIBRARY_ITEMS.filter((item) =>
     filter === 'exercises' ? item.kind === 'exercise' : matchesFocus(item, filter),
@@ -49,20 +48,32 @@ function FilteredItems({ filter, onBrowse }) {
   ));
 }
 
-export function LibraryScreen() {
+export function LibraryScreen({ navigation }) {
   const { t } = useTranslation('library');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('forYou');
 
+  const bookmarksButton = (
+    <IconButton
+      icon="bookmark"
+      label={t('bookmarks.title')}
+      onPress={() => navigation.navigate('Bookmarks')}
+    />
+  );
   return (
-    <Screen header={<StackHeader title={t('title')} />}>
+    <Screen header={<StackHeader title={t('title')} actions={bookmarksButton} />}>
       <SearchField query={query} onChange={setQuery} />
       {query.trim() ? (
         <SearchResults query={query} onBrowse={() => setQuery('')} />
       ) : (
         <>
-          <FilterChips value={filter} onChange={setFilter} />
-          <FilteredItems filter={filter} onBrowse={() => setFilter('forYou')} />
+          <SegmentedControl
+            label={t('filters.label')}
+            options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+          <FilteredItems filter={filter} />
         </>
       )}
     </Screen>

@@ -29,14 +29,15 @@ test('browsing the Library', async ({ page }) => {
   await captureScreen(page, 'library');
   await selectFilter(page, 'Anxiety');
   await captureScreen(page, 'library-anxiety');
-  await selectFilter(page, 'Saved');
+  await pressButton(page, 'Saved for later');
   await captureScreen(page, 'library-saved-empty');
+  await pressButton(page, 'Find something to read');
   await selectFilter(page, 'Exercises');
   await pressButton(page, /^Even breathing/);
   await page.getByRole('checkbox', { name: 'Save for later' }).click();
   await captureScreen(page, 'library-breathing-introduction');
   await pressButton(page, 'Back');
-  await selectFilter(page, 'Saved');
+  await pressButton(page, 'Saved for later');
   await captureScreen(page, 'library-saved');
 });
 

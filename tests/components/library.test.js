@@ -144,7 +144,7 @@ describe('bookmarks', () => {
     ];
     await renderLibrary({ records: { bookmarks } });
 
-    await pressControl('radio', 'Saved');
+    await pressButton('Saved for later');
 
     expect(screen.getAllByRole('button', { name: / min$/ })[0]).toHaveTextContent(/A body scan/);
   });
@@ -152,7 +152,7 @@ describe('bookmarks', () => {
   it('ignores a bookmark of an unknown item', async () => {
     await renderLibrary({ records: { bookmarks: [{ id: 'unknown', savedAt: NOW }] } });
 
-    await pressControl('radio', 'Saved');
+    await pressButton('Saved for later');
 
     expect(queryHeading('Keep what helps')).toBeOnTheScreen();
   });

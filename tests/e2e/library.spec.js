@@ -21,7 +21,7 @@ test('an article found and bookmarked offline is under Saved after a restart', a
   await page.goto('/');
   await waitUntilAppIsReady(page);
   await navigateTo(page, 'Library');
-  await page.getByRole('radio', { name: 'Saved' }).click();
+  await pressButton(page, 'Saved for later');
   await pressButton(page, /^Is it anxiety, or the coffee\?/);
 
   await expect(page.getByRole('heading', { name: 'Some people feel it more' })).toBeVisible();

@@ -40,7 +40,7 @@ export function IntensitySlider({ label, hint, minLabel, maxLabel, value, onChan
         {isSet ? (
           <Text variant="display">{value}</Text>
         ) : (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
             {valueText}
           </Text>
         )}

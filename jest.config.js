@@ -26,6 +26,8 @@ function buildProject(platform, directories) {
 
 export default {
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     buildProject('ios', ['components', 'platforms', 'services', 'stores']),
     buildProject('android', ['platforms', 'android']),

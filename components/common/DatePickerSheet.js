@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useServices } from '../../contexts/ServicesContext';
 import {
   Column,
   IconButton,
@@ -16,14 +15,13 @@ import {
   useStyles,
 } from '../ui';
 import { useFormatters } from './useFormatters';
+import { useWeekdays } from './useWeekdays';
 
 const WEEK_DAY_COUNT = 7;
 const GRID_CELL_COUNT = 6 * WEEK_DAY_COUNT;
-// expo-localization numbers the weekdays from 1 for Sunday.
-const MONDAY = 2;
 
 function listGridDates(monthStart, firstWeekday) {
-  const leadingDayCount = (monthStart.day() - (firstWeekday - 1) + WEEK_DAY_COUNT) % WEEK_DAY_COUNT;
+  const leadingDayCount = (monthStart.day() - firstWeekday + WEEK_DAY_COUNT) % WEEK_DAY_COUNT;
   return Array.from({ length: GRID_CELL_COUNT }, (_, index) =>
     monthStart.add(index - leadingDayCount, 'day').format('YYYY-MM-DD'),
   );
@@ -32,11 +30,11 @@ function listGridDates(monthStart, firstWeekday) {
 function Calendar({ value, minDate = '1970-01-01', maxDate = '9999-12-31', onChange }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
-  const { locale } = useServices();
+  const { weekdays } = useWeekdays();
   const { formatDate } = useFormatters();
   const [monthStart, setMonthStart] = useState(() => dayjs(value).startOf('month'));
   const month = monthStart.format('YYYY-MM');
-  const dates = listGridDates(monthStart, locale.getLocale().firstWeekday ?? MONDAY);
+  const dates = listGridDates(monthStart, weekdays[0]);
   const addMonths = (monthCount) => setMonthStart(monthStart.add(monthCount, 'month'));
 
   function renderDate(date) {

@@ -7,13 +7,13 @@ import { useToast } from '../../stores/deviceHooks';
 import { usePreferences, useRecordActions } from '../../stores/recordHooks';
 import { useFormatters } from '../common/useFormatters';
 import { Card, Icon, Row, Switch, Text, Touchable } from '../ui';
-import { useWeekdays } from './useWeekdays';
+import { useDaysText } from './useDaysText';
 
 export function ReminderCard({ reminder, onEdit }) {
   const { t } = useTranslation('reminders');
   const showToast = useToast();
   const { formatTime } = useFormatters();
-  const { formatDays } = useWeekdays();
+  const formatDays = useDaysText();
   const { quietStart, quietEnd } = usePreferences();
   const { saveRecord } = useRecordActions();
   const { permission, requestPermission } = useStore(useStores().reminderStore);

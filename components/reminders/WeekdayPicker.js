@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWeekdays } from '../common/useWeekdays';
 import {
   Card,
   InlineError,
@@ -11,12 +12,13 @@ import {
   Touchable,
   useStyles,
 } from '../ui';
-import { useWeekdays } from './useWeekdays';
+import { useDaysText } from './useDaysText';
 
 export function WeekdayPicker({ days, error, onChange }) {
   const { t } = useTranslation('reminders');
   const styles = useStyles(buildStyles);
-  const { weekdays, formatWeekday, formatDays } = useWeekdays();
+  const { weekdays, formatWeekday } = useWeekdays();
+  const formatDays = useDaysText();
 
   return (
     <Card>

@@ -5,6 +5,7 @@ import common from '../../content/locales/en/common.json';
 import { createFakeLinkService } from '../../dev/fakes/links';
 import { buildSampleHistory } from '../../dev/sampleHistory';
 import { buildCircleMessage, CIRCLE_ID } from '../../domain/tests/circleBuilders';
+import { buildEntitlement } from '../../domain/tests/entitlementBuilder';
 import { buildPreferences } from '../../domain/tests/recordBuilders';
 import { ACCOUNT_ID } from '../support/account';
 import { buildCircle, CIRCLE_PATH, flushQueries } from '../support/circles';
@@ -46,14 +47,7 @@ const GUEST_DATA = { records };
 const PREMIUM_DATA = {
   accountId: ACCOUNT_ID,
   records: { ...records, preferences: [buildPreferences({ aiConsent: true })] },
-  values: {
-    entitlement: {
-      tier: 'premium',
-      productId: 'leeward_premium_yearly',
-      expiresAt,
-      inTrial: false,
-    },
-  },
+  values: { entitlement: buildEntitlement() },
 };
 
 const API_HANDLERS = {

@@ -1,15 +1,13 @@
-import { addDays, getLocalDate } from '@leeward/domain/localDate';
-import { DAYS_PER_WEEK } from '@leeward/domain/stats/periods';
+import { getLocalDate } from '@leeward/domain/localDate';
 import { classifyQuitRuns } from '@leeward/domain/stats/recoveryPatterns';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../../contexts/ServicesContext';
 import { useFormatters } from '../../common/useFormatters';
+import { useWeekdays } from '../../common/useWeekdays';
 import { BarList } from '../charts/BarList';
 import { ColumnChart } from '../charts/ColumnChart';
 import { RatingBars } from '../charts/RatingBars';
 import { FindingCard } from './FindingCard';
 
-const REFERENCE_SUNDAY = '2023-01-01';
 const MAX_VISIBLE_RUN_COUNT = 6;
 
 /** `name` is "sleep" or "intensity", and `comparison` is a result of `compareSamples`. */
@@ -34,12 +32,7 @@ export function ComparisonCard({ name, comparison: { direction, baseline, sample
 
 export function WeekdayCard({ pattern: { eventCounts, peakWeekday } }) {
   const { t } = useTranslation('stats', { keyPrefix: 'patterns.weekdays' });
-  const { formatDate } = useFormatters();
-  // The locale numbers Sunday as 1, and eventCounts as 0.
-  const firstWeekday = (useServices().locale.getLocale().firstWeekday ?? 2) - 1;
-  const weekdays = eventCounts.map((_, index) => (firstWeekday + index) % DAYS_PER_WEEK);
-  const formatWeekday = (weekday, style = 'weekday') =>
-    formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
+  const { weekdays, formatWeekday } = useWeekdays();
   const finding =
     peakWeekday === null ? t('noPeak') : t('peak', { weekday: formatWeekday(peakWeekday) });
 

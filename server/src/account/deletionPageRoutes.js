@@ -37,7 +37,7 @@ export async function registerDeletionPageRoutes(app, { services }) {
   }
 
   function buildFormOptions(bodySchema, buildFormPage) {
-    function errorHandler(error, request, reply) {
+    function handleFormError(error, request, reply) {
       reply.code(error.statusCode ?? 500);
       if (error instanceof HttpError) {
         return sendPage(reply, buildFormPage({ ...request.body, errorCode: error.code }));
@@ -46,7 +46,11 @@ export async function registerDeletionPageRoutes(app, { services }) {
       const errorCode = reply.statusCode === 429 ? 'rate_limited' : 'unknown';
       return sendPage(reply, buildEmailPage({ errorCode }));
     }
-    return { config: PUBLIC_FORM_CONFIG, schema: { body: bodySchema, hide: true }, errorHandler };
+    return {
+      config: PUBLIC_FORM_CONFIG,
+      schema: { body: bodySchema, hide: true },
+      errorHandler: handleFormError,
+    };
   }
 
   app.get(

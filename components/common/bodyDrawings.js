@@ -4,7 +4,6 @@ const OPEN_HAND_PATH =
   'M25 36V19a2.5 2.5 0 0 1 5 0v11V16a2.5 2.5 0 0 1 5 0v14V18a2.5 2.5 0 0 1 5 0v13v-8a2.5 2.5 0 0 1 5 0v16c0 8-5 12-11 12c-8 0-11-6-16-15c-1.5-3 2-5 4-3z';
 const HEAD_PATH = buildCirclePath(32, 19, 6);
 const TORSO_PATH = `${HEAD_PATH}M19 48V38c0-6 5-9 13-9s13 3 13 9v10`;
-const CROSSED_ARMS_PATH = `${TORSO_PATH}M19 48l20-13M45 48L25 35`;
 const SEATED_PATH = `${buildCirclePath(27, 16, 4.5)}M27 21v15h12v13h5M27 25l5 7h5M21 24v25M21 40h12v9`;
 
 /** Drawings of the body and the senses, for the steps of guided exercises. */
@@ -70,8 +69,8 @@ export const BODY_DRAWINGS = {
     accentPath: 'M19 39q-3 5 1 10M45 39q3 5-1 10',
   },
   crossedArms: {
-    inkPath: CROSSED_ARMS_PATH,
-    accentPath: `${buildCirclePath(24, 34, 2.5)}${buildCirclePath(40, 34, 2.5)}`,
+    inkPath: `${buildCirclePath(32, 17, 5.5)}M17 47V36c0-6 6-9 15-9s15 3 15 9v11M32 35.9L25.7 31.5a3 3 0 0 0-3.4 5l4.4 3.1M37.3 39.6l8.4 5.9a3 3 0 0 1-3.4 5L32 43.3`,
+    accentPath: 'M18.3 45.5l20-14a3 3 0 0 1 3.4 5l-20 14a3 3 0 0 1-3.4-5z',
   },
   butterfly: {
     inkPath:

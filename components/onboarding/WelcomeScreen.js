@@ -12,6 +12,7 @@ import {
   SPACING,
   Text,
   useIsTallWindow,
+  useIsTextEnlarged,
   useOpenPanicFlow,
 } from '../ui';
 
@@ -19,6 +20,8 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('onboarding');
   const openPanicFlow = useOpenPanicFlow();
   const isTall = useIsTallWindow();
+  const isTextEnlarged = useIsTextEnlarged();
+  const hasSpareHeight = isTall && !isTextEnlarged;
   const { accountId } = useStores();
   const [onboardingStepId] = useLocalValue('onboardingStepId');
 
@@ -52,8 +55,8 @@ export function WelcomeScreen({ navigation }) {
             onPress={() => navigation.navigate('JoinCircle')}
           />
         </Row>
-        <Column gap="lg" style={isTall && styles.tallIntroduction}>
-          <Text variant="display" role="heading" style={isTall && styles.tallTitle}>
+        <Column gap="lg" style={hasSpareHeight && styles.tallIntroduction}>
+          <Text variant="display" role="heading" style={hasSpareHeight && styles.tallTitle}>
             {t('welcome.title')}
           </Text>
           <Text color="textSecondary" style={styles.subtitle}>

@@ -1,4 +1,5 @@
 import { BODY_DRAWINGS } from '../common/bodyDrawings';
+import { HEART_DRAWING, MAP_PIN_DRAWING, RIPPLE_DRAWING } from './drawings';
 
 // Each step is `[name, drawing, durationSec]`. Its text is `exercises.<id>.steps.<name>`.
 const EXERCISE_STEPS = {
@@ -31,14 +32,14 @@ const EXERCISE_STEPS = {
   butterfly_tap: [
     ['cross', BODY_DRAWINGS.crossedArms, 10],
     ['tap', BODY_DRAWINGS.butterfly, 20],
-    ['slow', BODY_DRAWINGS.breath, 15],
-    ['rest', BODY_DRAWINGS.face, 10],
+    ['slow', RIPPLE_DRAWING, 15],
+    ['rest', HEART_DRAWING, 10],
   ],
   feet_on_floor: [
     ['plant', BODY_DRAWINGS.feet, 12],
     ['press', BODY_DRAWINGS.seated, 14],
     ['weight', BODY_DRAWINGS.loweredShoulders, 14],
-    ['orient', BODY_DRAWINGS.eye, 14],
+    ['orient', MAP_PIN_DRAWING, 14],
   ],
 };
 

@@ -8,6 +8,7 @@ import {
 } from '../../domain/tests/recordBuilders.js';
 import { navigateTo, openApp, pressButton } from '../../tests/e2e/support/preview.js';
 import { captureScreen } from './support/captureScreen.js';
+import { waitForTransition } from './support/waitForTransition.js';
 
 const NOW = '2027-03-22T19:00:00.000Z';
 
@@ -50,7 +51,7 @@ test('Home with five years of records', async ({ page }) => {
 test('Home before onboarding', async ({ page }) => {
   await openApp(page);
   await navigateTo(page, 'Tabs');
-  await page.getByText('This feeling').waitFor({ state: 'hidden' });
+  await waitForTransition(page, 'Finish setting up');
   await captureScreen(page, 'home-set-up');
 });
 

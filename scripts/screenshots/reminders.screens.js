@@ -2,6 +2,7 @@ import { test } from '@playwright/test';
 import { navigateTo, openApp, pressButton } from '../../tests/e2e/support/preview.js';
 import { buildReminderData } from '../../tests/support/reminders.js';
 import { captureScreen } from './support/captureScreen.js';
+import { waitForTransition } from './support/waitForTransition.js';
 
 const storedData = buildReminderData(
   [
@@ -16,6 +17,7 @@ async function openReminders(page, options) {
   await page.clock.setSystemTime('2027-03-22T12:00:00Z');
   await openApp(page, options);
   await navigateTo(page, 'Reminders');
+  await waitForTransition(page, 'Mute during quiet hours');
 }
 
 test('the first reminder', async ({ page }) => {
@@ -29,6 +31,8 @@ test('the first reminder', async ({ page }) => {
 
   await page.evaluate(() => window.leeward.services.pushGateway.setSchedulingError(true));
   await pressButton(page, 'Save');
+  await page.getByText('couldn’t schedule').waitFor();
+  await page.getByText('Reminder saved.').waitFor({ state: 'hidden' });
   await captureScreen(page, 'reminders-scheduling-error');
 });
 

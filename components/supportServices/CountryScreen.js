@@ -6,7 +6,6 @@ import { useRecordActions } from '../../stores/recordHooks';
 import { useSupportRegion } from '../common/useSupportRegion';
 import {
   Button,
-  DRAWINGS,
   EmptyState,
   Icon,
   ListRow,
@@ -15,6 +14,7 @@ import {
   StackHeader,
   TextField,
 } from '../ui';
+import { GLOBE_DRAWING } from './drawings';
 
 function searchCountries(t, query) {
   const searchText = normalizeSearchText(query);
@@ -67,7 +67,7 @@ export function CountryScreen({ navigation }) {
       </ListSection>
       {countries.length === 0 && (
         <EmptyState
-          drawing={DRAWINGS.lighthouse}
+          drawing={GLOBE_DRAWING}
           title={t('country.emptyTitle')}
           message={t('country.emptyMessage')}
         >

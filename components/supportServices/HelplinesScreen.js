@@ -8,7 +8,7 @@ export function HelplinesScreen() {
     <Screen header={<StackHeader title={t('own.title')} />}>
       <Card>
         <Row gap="lg">
-          <LineIllustration drawing={DRAWINGS.lighthouse} />
+          <LineIllustration drawing={DRAWINGS.speech} />
           <Text color="textSecondary">{t('own.introduction')}</Text>
         </Row>
       </Card>

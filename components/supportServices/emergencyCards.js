@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DialButton } from '../common/dialler';
 import { useSupportRegion } from '../common/useSupportRegion';
-import { Button, Card, Column, DRAWINGS, Icon, LineIllustration, Overline, Row, Text } from '../ui';
+import { Button, Card, Column, Icon, LineIllustration, Overline, Row, Text } from '../ui';
+import { GLOBE_DRAWING, LIFEBUOY_DRAWING } from './drawings';
 
-function CardHeading({ overline, title }) {
+function CardHeading({ overline, title, drawing }) {
   return (
     <Row gap="md">
       <Column gap="xs" isFlexible>
@@ -14,7 +15,7 @@ function CardHeading({ overline, title }) {
           {title}
         </Text>
       </Column>
-      <LineIllustration drawing={DRAWINGS.lighthouse} />
+      <LineIllustration drawing={drawing} />
     </Row>
   );
 }
@@ -31,6 +32,7 @@ export function EmergencyCard() {
         <CardHeading
           overline={t('emergency.unknownOverline')}
           title={t('emergency.unknownTitle')}
+          drawing={GLOBE_DRAWING}
         />
         <Text color="textSecondary">{t('emergency.unknownMessage')}</Text>
         <Button label={t('emergency.chooseCountry')} icon="globe" onPress={openCountryList} />
@@ -42,6 +44,7 @@ export function EmergencyCard() {
       <CardHeading
         overline={t('emergency.overline', { country: t(`countries.${regionCode}`) })}
         title={t('emergency.title')}
+        drawing={LIFEBUOY_DRAWING}
       />
       <Column gap="xs">
         <DialButton

@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BrandMark, Card, Column, LANDSCAPE_PALETTES, OverlayAppearance, Overline, SPACING, Text } from '../ui';
+import {
+  BrandMark,
+  Card,
+  Column,
+  LANDSCAPE_PALETTES,
+  OverlayAppearance,
+  Overline,
+  SPACING,
+  Text,
+} from '../ui';
 
 export function NotificationPreview({ kind }) {
   const { t } = useTranslation('reminders');
@@ -9,7 +18,9 @@ export function NotificationPreview({ kind }) {
       <Overline>{t('editor.preview')}</Overline>
       <Card color="surfaceSecondary" style={styles.notification}>
         <View style={styles.appIcon}>
-          <OverlayAppearance><BrandMark size={28} /></OverlayAppearance>
+          <OverlayAppearance>
+            <BrandMark size={28} />
+          </OverlayAppearance>
         </View>
         <Column isFlexible>
           <Text variant="bodyStrong">{t(`kinds.${kind}.notificationTitle`)}</Text>

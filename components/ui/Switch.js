@@ -11,7 +11,7 @@ export function Switch({ label, isOn, isDisabled, onChange }) {
       value={isOn}
       disabled={isDisabled}
       onValueChange={onChange}
-      trackColor={{ false: colors.textSecondary, true: colors.success }}
+      trackColor={{ false: colors.switchTrack, true: colors.success }}
       thumbColor={LIGHT_COLORS.surface}
       activeThumbColor={LIGHT_COLORS.surface}
       style={styles.control}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DialButton } from '../common/dialler';
 import { useSupportRegion } from '../common/useSupportRegion';
-import { Button, Card, Column, Icon, LineIllustration, Overline, Row, Text } from '../ui';
-import { GLOBE_DRAWING, LIFEBUOY_DRAWING } from './drawings';
+import { Button, Card, Column, DRAWINGS, Icon, LineIllustration, Overline, Row, Text } from '../ui';
+import { GLOBE_DRAWING } from './drawings';
 
 function CardHeading({ overline, title, drawing }) {
   return (
@@ -44,7 +44,7 @@ export function EmergencyCard() {
       <CardHeading
         overline={t('emergency.overline', { country: t(`countries.${regionCode}`) })}
         title={t('emergency.title')}
-        drawing={LIFEBUOY_DRAWING}
+        drawing={DRAWINGS.lighthouse}
       />
       <Column gap="xs">
         <DialButton

@@ -2,11 +2,18 @@ import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Newsreader_500Medium } from '@expo-google-fonts/newsreader/500Medium';
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { useFonts } from 'expo-font';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../App';
 import { loadRequestedSampleData } from './previewSampleData';
 import { createPreviewServices } from './previewServices';
+
+// A phone build embeds these fonts. A browser draws text again when they arrive.
+const FONT_URLS = { Figtree_400Regular, Figtree_600SemiBold, Newsreader_500Medium };
+for (const [family, url] of Object.entries(FONT_URLS)) {
+  const fontFace = new FontFace(family, `url("${url}")`);
+  document.fonts.add(fontFace);
+  fontFace.load();
+}
 
 const services = createPreviewServices();
 const navigationRef = createNavigationContainerRef();
@@ -16,8 +23,6 @@ loadRequestedSampleData(services);
 window.leeward = { services, navigationRef };
 
 export function PreviewApp() {
-  // A phone build embeds these fonts. Text is drawn again when they arrive.
-  useFonts({ Figtree_400Regular, Figtree_600SemiBold, Newsreader_500Medium });
   return (
     <View style={styles.page}>
       <View role="main" style={styles.phoneFrame}>

@@ -2,7 +2,7 @@ import { getBreathPhase } from '@leeward/domain/breathing';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { LandscapeBackdrop, Screen, useAnnouncement } from '../ui';
+import { LandscapeBackdrop, ScreenWithoutKeyboard, useAnnouncement } from '../ui';
 import { BreathingCircle } from './BreathingCircle';
 import { ExerciseHeading } from './ExerciseHeading';
 import { TimerControls } from './TimerControls';
@@ -44,7 +44,7 @@ export function BreathingExercise({
   );
   return (
     <LandscapeBackdrop horizonRatio={0.72} hasSun={false}>
-      <Screen header={header} footer={footer}>
+      <ScreenWithoutKeyboard header={header} footer={footer}>
         <ExerciseHeading
           title={t(`breathe.${guidanceKey}.title`)}
           subtitle={t(`breathe.${guidanceKey}.hint`)}
@@ -57,7 +57,7 @@ export function BreathingExercise({
             size={Math.min(width * 0.77, height * 0.38)}
           />
         </View>
-      </Screen>
+      </ScreenWithoutKeyboard>
     </LandscapeBackdrop>
   );
 }

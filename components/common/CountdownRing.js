@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 import { useAppearance } from '../ui';
@@ -6,22 +7,26 @@ import { useAppearance } from '../ui';
 export function CountdownRing({ countdown, size, children }) {
   const { colors } = useAppearance();
   const { durationSec, remainingSec } = countdown;
+  // The deferred value lets the exercise render before the ring's library loads.
+  const isRingShown = useDeferredValue(true, false);
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       {/* The library's own clock stops while the phone is locked, so it only draws the given time. */}
-      <CountdownCircleTimer
-        key={`${durationSec}-${remainingSec}`}
-        isGrowing
-        rotation="counterclockwise"
-        duration={durationSec}
-        initialRemainingTime={remainingSec}
-        // The native Svg truncates a fractional size, which would clip the ring.
-        size={Math.round(size)}
-        strokeWidth={3}
-        trailStrokeWidth={1.5}
-        colors={colors.accent}
-        trailColor={colors.border}
-      />
+      {isRingShown && (
+        <CountdownCircleTimer
+          key={`${durationSec}-${remainingSec}`}
+          isGrowing
+          rotation="counterclockwise"
+          duration={durationSec}
+          initialRemainingTime={remainingSec}
+          // The native Svg truncates a fractional size, which would clip the ring.
+          size={Math.round(size)}
+          strokeWidth={3}
+          trailStrokeWidth={1.5}
+          colors={colors.accent}
+          trailColor={colors.border}
+        />
+      )}
       <View style={styles.content}>{children}</View>
     </View>
   );

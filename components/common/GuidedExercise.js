@@ -10,7 +10,7 @@ import {
   LineIllustration,
   Overline,
   RADIUS,
-  Screen,
+  ScreenWithoutKeyboard,
   Text,
   useAnnouncement,
 } from '../ui';
@@ -61,7 +61,7 @@ export function GuidedExercise({ header, exercise, onComplete }) {
   );
   return (
     <LandscapeBackdrop horizonRatio={0.8} hasSun={false} isDimmed>
-      <Screen header={header} footer={footer}>
+      <ScreenWithoutKeyboard header={header} footer={footer}>
         <ExerciseHeading title={step.title} subtitle={step.text} isCentered />
         <Column gap="lg" style={styles.illustration}>
           <CountdownRing countdown={countdown} size={ringSize}>
@@ -80,7 +80,7 @@ export function GuidedExercise({ header, exercise, onComplete }) {
             )}
           </Column>
         </Column>
-      </Screen>
+      </ScreenWithoutKeyboard>
     </LandscapeBackdrop>
   );
 }

@@ -2,7 +2,7 @@ import { getLocalDate } from '@leeward/domain/localDate';
 import { useNow } from '../../stores/deviceHooks';
 import { useProfile } from '../../stores/recordHooks';
 import { StorageBanner } from '../common/StorageBanner';
-import { Screen } from '../ui';
+import { ScreenWithoutKeyboard } from '../ui';
 import { HomeHeader } from './HomeHeader';
 import { MemberHome } from './MemberHome';
 import { SupporterHome } from './SupporterHome';
@@ -11,9 +11,9 @@ export function HomeScreen() {
   const now = useNow();
   const { role } = useProfile();
   return (
-    <Screen header={<HomeHeader now={now} />}>
+    <ScreenWithoutKeyboard header={<HomeHeader now={now} />}>
       <StorageBanner />
       {role === 'supporter' ? <SupporterHome /> : <MemberHome localDate={getLocalDate(now)} />}
-    </Screen>
+    </ScreenWithoutKeyboard>
   );
 }

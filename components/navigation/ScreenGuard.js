@@ -2,7 +2,7 @@ import { useStores } from '../../contexts/StoresContext';
 import { useIsAppLocked } from '../../stores/deviceHooks';
 import { useIsHistoryLoaded } from '../../stores/recordHooks';
 import { LockScreen } from '../settings/LockScreen';
-import { Column, Screen, Skeleton } from '../ui';
+import { Column, ScreenWithoutKeyboard, Skeleton } from '../ui';
 import { ScreenVisibilityContext } from '../ui/SheetHost';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ErrorScreen } from './ErrorScreen';
@@ -21,9 +21,9 @@ function PrivateContent({ children }) {
           {isHistoryLoaded ? (
             children
           ) : (
-            <Screen>
+            <ScreenWithoutKeyboard>
               <Skeleton heights={[52, 230, 120, 140]} />
-            </Screen>
+            </ScreenWithoutKeyboard>
           )}
         </Column>
       </ScreenVisibilityContext>

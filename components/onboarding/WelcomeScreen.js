@@ -8,7 +8,7 @@ import {
   Column,
   LandscapeBackdrop,
   Row,
-  Screen,
+  ScreenWithoutKeyboard,
   SPACING,
   Text,
   useIsTallWindow,
@@ -42,7 +42,7 @@ export function WelcomeScreen({ navigation }) {
   );
   return (
     <LandscapeBackdrop horizonRatio={0.58}>
-      <Screen footer={footer}>
+      <ScreenWithoutKeyboard footer={footer}>
         <Row justify="space-between" isWrapping style={styles.header}>
           <Row>
             <BrandMark size={28} />
@@ -63,7 +63,7 @@ export function WelcomeScreen({ navigation }) {
             {t('welcome.subtitle')}
           </Text>
         </Column>
-      </Screen>
+      </ScreenWithoutKeyboard>
     </LandscapeBackdrop>
   );
 }

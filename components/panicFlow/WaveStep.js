@@ -15,7 +15,7 @@ import {
   IntensitySlider,
   LANDSCAPE_PALETTES,
   LandscapeBackdrop,
-  Screen,
+  ScreenWithoutKeyboard,
   SPACING,
   useAnnouncement,
   useAppearance,
@@ -74,7 +74,11 @@ export function WaveStep({ flow, actions }) {
   );
   return (
     <LandscapeBackdrop horizonRatio={0.51} hasSun={false}>
-      <Screen header={<FlowHeader step="wave" />} footer={footer} contentStyle={styles.content}>
+      <ScreenWithoutKeyboard
+        header={<FlowHeader step="wave" />}
+        footer={footer}
+        contentStyle={styles.content}
+      >
         <View style={styles.heading}>
           <ExerciseHeading title={t('wave.title')} subtitle={guidance} isCentered />
         </View>
@@ -89,7 +93,7 @@ export function WaveStep({ flow, actions }) {
             style={[styles.whyButton, { backgroundColor: layers[3] }]}
           />
         )}
-      </Screen>
+      </ScreenWithoutKeyboard>
     </LandscapeBackdrop>
   );
 }

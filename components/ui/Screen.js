@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -14,7 +14,7 @@ import { Landscape } from './landscape/Landscape';
 import { SPACING } from './theme';
 import { useIsTextEnlarged } from './useIsTextEnlarged';
 
-function Footer({ onHeightChange, children }) {
+function KeyboardFooter({ onHeightChange, children }) {
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -30,6 +30,12 @@ function Footer({ onHeightChange, children }) {
   );
 }
 
+function SafeAreaFrame({ hasTopInset = true, children }) {
+  const insets = useSafeAreaInsets();
+  const padding = { paddingTop: hasTopInset ? insets.top : 0, paddingBottom: insets.bottom };
+  return <View style={[styles.fill, padding]}>{children}</View>;
+}
+
 /**
  * The frame of a screen: safe areas, a fixed `header`, scrolling content, and a `footer` that stays
  * above the keyboard. With `isScrollable={false}` the content has no padding and scrolls itself.
@@ -39,20 +45,14 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
-  hasTopInset = true,
+  hasTopInset,
   contentStyle,
   children,
 }) {
-  const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <View
-      style={[
-        styles.fill,
-        { paddingTop: hasTopInset ? insets.top : 0, paddingBottom: insets.bottom },
-      ]}
-    >
+    <SafeAreaFrame hasTopInset={hasTopInset}>
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
@@ -65,8 +65,19 @@ export function Screen({
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
-      {footer && <Footer onHeightChange={setFooterHeight}>{footer}</Footer>}
-    </View>
+      {footer && <KeyboardFooter onHeightChange={setFooterHeight}>{footer}</KeyboardFooter>}
+    </SafeAreaFrame>
+  );
+}
+
+/** A Screen that mounts faster because it does not track the keyboard. It takes no text field. */
+export function ScreenWithoutKeyboard({ header, footer, contentStyle, children }) {
+  return (
+    <SafeAreaFrame>
+      {header}
+      <ScrollView contentContainerStyle={[styles.content, contentStyle]}>{children}</ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </SafeAreaFrame>
   );
 }
 

@@ -20,7 +20,7 @@ export { Divider, ListSection, Overline } from './ListSection';
 export { LiveText } from './LiveText';
 export { OptionCard } from './OptionCard';
 export { ProgressBar, StepProgress } from './progress';
-export { LandscapeBackdrop, LightStatusBar, Screen } from './Screen';
+export { LandscapeBackdrop, LightStatusBar, Screen, ScreenWithoutKeyboard } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
 export { ConfirmationSheet, Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';

@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { buildProfile } from '../../domain/tests/recordBuilders.js';
+import { buildFlowSession, buildProfile } from '../../domain/tests/recordBuilders.js';
 import { navigateTo, openApp } from '../../tests/e2e/support/preview.js';
 import { captureScreen } from './support/captureScreen.js';
 
@@ -8,4 +8,26 @@ test('a screen that throws while rendering', async ({ page }) => {
   await navigateTo(page, 'Legal', { document: 'unknown' });
   await page.getByText('This screen hit a problem').waitFor();
   await captureScreen(page, 'navigation-error');
+});
+
+test('a screen that waits for the history', async ({ page }) => {
+  // The preview assigns window.leeward before the app reads its storage.
+  await page.addInitScript(() => {
+    let preview;
+    Object.defineProperty(window, 'leeward', {
+      get: () => preview,
+      set(value) {
+        preview = value;
+        const { storage } = preview.services;
+        const { getItem } = storage;
+        storage.getItem = (key) =>
+          key.includes('/flowSessions/') ? new Promise(() => {}) : getItem(key);
+      },
+    });
+  });
+  await openApp(page, {
+    records: { profiles: [buildProfile()], flowSessions: [buildFlowSession()] },
+  });
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, 'navigation-loading');
 });

@@ -2,10 +2,11 @@ import { useStores } from '../../contexts/StoresContext';
 import { useIsAppLocked } from '../../stores/deviceHooks';
 import { useIsHistoryLoaded } from '../../stores/recordHooks';
 import { LockScreen } from '../settings/LockScreen';
-import { Column, ScreenWithoutKeyboard, Skeleton } from '../ui';
+import { Column } from '../ui';
 import { ScreenVisibilityContext } from '../ui/SheetHost';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ErrorScreen } from './ErrorScreen';
+import { LoadingScreen } from './LoadingScreen';
 
 function PrivateContent({ children }) {
   const isLocked = useIsAppLocked();
@@ -18,13 +19,7 @@ function PrivateContent({ children }) {
       {isLocked && <LockScreen />}
       <ScreenVisibilityContext value={!isLocked}>
         <Column key={accountId} isFlexible style={isLocked && { display: 'none' }}>
-          {isHistoryLoaded ? (
-            children
-          ) : (
-            <ScreenWithoutKeyboard>
-              <Skeleton heights={[52, 230, 120, 140]} />
-            </ScreenWithoutKeyboard>
-          )}
+          {isHistoryLoaded ? children : <LoadingScreen />}
         </Column>
       </ScreenVisibilityContext>
     </>

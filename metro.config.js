@@ -2,9 +2,10 @@ import { getDefaultConfig } from 'expo/metro-config.js';
 
 export function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
-  // Inline requires defer each module to its first use, which keeps start-up short.
+  // These are React Native's own defaults. Inline requires defer each module to its first use, and
+  // Babel's module transform yields less bytecode than Expo's, which adds a getter for each export.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: { experimentalImportSupport: false, inlineRequires: true },
   });
   return config;
 }

@@ -20,8 +20,10 @@ export function hasRecentDistress({ flowSessions, dailySignals, lapseInstants, n
   }
 
   function isRecentSession(session) {
-    const cooldownMs = needsSupport(session) ? DISTRESS_COOLDOWN_MS : FLOW_COOLDOWN_MS;
-    return isRecent(session.endedAt ?? session.startedAt, cooldownMs);
+    const instant = session.endedAt ?? session.startedAt;
+    if (isRecent(instant, FLOW_COOLDOWN_MS)) return true;
+    // needsSupport classifies the note, which is too slow to do for the whole history.
+    return isRecent(instant, DISTRESS_COOLDOWN_MS) && needsSupport(session);
   }
 
   const checkInInstants = dailySignals.filter(isDifficultDay).map((signal) => signal.createdAt);

@@ -1,7 +1,12 @@
-import { addDays } from './localDate.js';
+import { addDays, DAY_MS } from './localDate.js';
 
 // A current streak includes today or yesterday or, after westward travel, a date up to two days ahead.
 const CURRENT_STREAK_DAY_OFFSETS = [0, -1, 1, 2];
+
+/** Returns the number of days from 1970-01-01 to a `YYYY-MM-DD` date. */
+function getDayIndex(date) {
+  return Date.parse(date) / DAY_MS;
+}
 
 /** Returns the distinct local dates with a completed FlowSession or a DailySignal, ascending. */
 export function listActiveDates({ flowSessions, dailySignals }) {
@@ -14,18 +19,17 @@ export function listActiveDates({ flowSessions, dailySignals }) {
 
 /** Counts consecutive active dates up to `localDate`, which breaks a streak only once it has ended. */
 export function calculateStreak({ activeDates, localDate }) {
-  const activeDateSet = new Set(activeDates);
-  let date = CURRENT_STREAK_DAY_OFFSETS.map((dayOffset) => addDays(localDate, dayOffset)).find(
-    (other) => activeDateSet.has(other),
+  const activeDayIndexes = new Set(activeDates.map(getDayIndex));
+  const localDayIndex = getDayIndex(localDate);
+  const dayOffset = CURRENT_STREAK_DAY_OFFSETS.find((offset) =>
+    activeDayIndexes.has(localDayIndex + offset),
   );
-  if (!date) return 0;
-  while (activeDateSet.has(addDays(date, 1))) date = addDays(date, 1);
+  if (dayOffset === undefined) return 0;
 
+  let lastDayIndex = localDayIndex + dayOffset;
+  while (activeDayIndexes.has(lastDayIndex + 1)) lastDayIndex += 1;
   let dayCount = 0;
-  while (activeDateSet.has(date)) {
-    dayCount += 1;
-    date = addDays(date, -1);
-  }
+  while (activeDayIndexes.has(lastDayIndex - dayCount)) dayCount += 1;
   return dayCount;
 }
 
@@ -33,11 +37,11 @@ export function calculateStreak({ activeDates, localDate }) {
 export function calculateLongestStreak(activeDates) {
   let maxDayCount = 0;
   let dayCount = 0;
-  let expectedDate = null;
-  for (const date of activeDates) {
-    dayCount = date === expectedDate ? dayCount + 1 : 1;
+  let expectedDayIndex = null;
+  for (const dayIndex of activeDates.map(getDayIndex)) {
+    dayCount = dayIndex === expectedDayIndex ? dayCount + 1 : 1;
     maxDayCount = Math.max(maxDayCount, dayCount);
-    expectedDate = addDays(date, 1);
+    expectedDayIndex = dayIndex + 1;
   }
   return maxDayCount;
 }

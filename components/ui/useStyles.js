@@ -1,9 +1,19 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
 
+// Maps a palette, then a `buildStyles` function, to the style sheet that their components share.
+const styleSheetsByColors = new Map();
+
+function getStyleSheet(colors, buildStyles) {
+  if (!styleSheetsByColors.has(colors)) styleSheetsByColors.set(colors, new Map());
+  const styleSheets = styleSheetsByColors.get(colors);
+  if (!styleSheets.has(buildStyles)) {
+    styleSheets.set(buildStyles, StyleSheet.create(buildStyles(colors)));
+  }
+  return styleSheets.get(buildStyles);
+}
+
 /** Returns the style sheet that the module-level function `buildStyles(colors)` describes. */
 export function useStyles(buildStyles) {
-  const { colors } = useAppearance();
-  return useMemo(() => StyleSheet.create(buildStyles(colors)), [buildStyles, colors]);
+  return getStyleSheet(useAppearance().colors, buildStyles);
 }

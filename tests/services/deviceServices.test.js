@@ -3,6 +3,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
+import * as Localization from 'expo-localization';
 import { AccessibilityInfo, Appearance, AppState } from 'react-native';
 import { createAppStateService } from '../../services/appState';
 import { createDisplayService } from '../../services/display';
@@ -100,6 +101,17 @@ describe('locale', () => {
       uses24hourClock: true,
       firstWeekday: 1,
     });
+  });
+
+  it('reads a setting that changed while the app was in the background', () => {
+    const locale = createLocaleService();
+    locale.getLocale();
+    jest.spyOn(Localization, 'getLocales').mockReturnValueOnce([{ languageTag: 'de-DE' }]);
+    const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+    handleAppStateChange('active');
+
+    expect(locale.getLocale().languageTag).toBe('de-DE');
   });
 });
 

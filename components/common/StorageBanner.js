@@ -7,7 +7,9 @@ import { Banner } from '../ui';
 /** Says that a save failed or that stored data was unreadable. Renders nothing otherwise. */
 export function StorageBanner() {
   const { t } = useTranslation();
-  const { hasReadError, hasWriteError, flushWrites } = useStore(useStores().persistenceStore);
+  const { persistenceStore } = useStores();
+  const hasReadError = useStore(persistenceStore, (state) => state.hasReadError);
+  const hasWriteError = useStore(persistenceStore, (state) => state.hasWriteError);
   const [isReadErrorDismissed, setIsReadErrorDismissed] = useLocalValue(
     'isReadErrorDismissed',
     false,
@@ -19,7 +21,7 @@ export function StorageBanner() {
         variant="danger"
         icon="hard-drive"
         message={t('storage.retryHint')}
-        action={{ label: t('retry'), onPress: flushWrites }}
+        action={{ label: t('retry'), onPress: persistenceStore.getState().flushWrites }}
       />
     );
   }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRecords } from '../../stores/recordHooks';
+import { useHasCompletedFlow } from '../../stores/recordHooks';
 import { useDeviceValue } from '../../stores/valueHooks';
 import { Button, Card, Column, LineIllustration, Row, Text } from '../ui';
 
@@ -15,9 +15,9 @@ const PHONE_DRAWING = {
 export function WidgetSuggestion() {
   const { t } = useTranslation('widgets');
   const navigation = useNavigation();
-  const flowSessions = useRecords('flowSessions');
+  const hasCompletedFlow = useHasCompletedFlow();
   const [isDismissed, setIsDismissed] = useDeviceValue('isWidgetSuggestionDismissed', false);
-  if (isDismissed || !flowSessions.some((session) => session.state === 'completed')) return null;
+  if (isDismissed || !hasCompletedFlow) return null;
 
   function handleOpen() {
     navigation.navigate('Widgets');

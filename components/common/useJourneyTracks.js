@@ -4,12 +4,10 @@ import {
   calculateMilestoneProgress,
   listQuitTracks,
 } from '@leeward/domain/quitProgress';
-import { listActiveDates } from '@leeward/domain/streak';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useNow } from '../../stores/deviceHooks';
-import { useProfile, useRecords } from '../../stores/recordHooks';
+import { useActiveDayCount, useProfile, useRecords } from '../../stores/recordHooks';
 import { useFormatters } from './useFormatters';
 
 // Beyond this, the name of a weekday would be ambiguous.
@@ -43,12 +41,7 @@ export function useJourneyTracks() {
   const { behaviours } = useProfile();
   const quitPlans = useRecords('quitPlans');
   const lapses = useRecords('lapses');
-  const flowSessions = useRecords('flowSessions');
-  const dailySignals = useRecords('dailySignals');
-  const activeDayCount = useMemo(
-    () => listActiveDates({ flowSessions, dailySignals }).length,
-    [flowSessions, dailySignals],
-  );
+  const activeDayCount = useActiveDayCount();
 
   // useNow renders again each minute, but its value can precede a quitAt that was just saved.
   useNow();

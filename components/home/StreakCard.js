@@ -1,29 +1,23 @@
-import {
-  calculateLongestStreak,
-  calculateStreak,
-  listActiveDates,
-  listWeekActivity,
-} from '@leeward/domain/streak';
+import { calculateLongestStreak, calculateStreak, listWeekActivity } from '@leeward/domain/streak';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRecords } from '../../stores/recordHooks';
+import { useActiveDates } from '../../stores/recordHooks';
 import { RADIUS, Row, useStyles } from '../ui';
 import { DayCountCard } from './DayCountCard';
 import { StreakSheet } from './StreakSheet';
 
 function useStreak(localDate) {
   // Home stays mounted beneath Panic Flow, which must not wait for a pass over the history.
-  const flowSessions = useDeferredValue(useRecords('flowSessions'));
-  const dailySignals = useRecords('dailySignals');
-  return useMemo(() => {
-    const activeDates = listActiveDates({ flowSessions, dailySignals });
-    return {
+  const activeDates = useDeferredValue(useActiveDates());
+  return useMemo(
+    () => ({
       dayCount: calculateStreak({ activeDates, localDate }),
       maxDayCount: calculateLongestStreak(activeDates),
       weekActivity: listWeekActivity({ activeDates, localDate }),
-    };
-  }, [flowSessions, dailySignals, localDate]);
+    }),
+    [activeDates, localDate],
+  );
 }
 
 export function StreakCard({ localDate }) {

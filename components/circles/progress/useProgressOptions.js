@@ -1,8 +1,8 @@
-import { calculateStreak, listActiveDates } from '@leeward/domain/streak';
+import { calculateStreak } from '@leeward/domain/streak';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalDate } from '../../../stores/deviceHooks';
-import { usePreferences, useRecords } from '../../../stores/recordHooks';
+import { useActiveDates, usePreferences, useRecords } from '../../../stores/recordHooks';
 import { useJourneyTracks } from '../../common/useJourneyTracks';
 
 /** Lists the user's figures that are above zero, as `{ id, title, metric, count }`. */
@@ -11,18 +11,17 @@ export function useProgressOptions() {
   const tracks = useJourneyTracks();
   const { isStreakVisible } = usePreferences();
   const flowSessions = useRecords('flowSessions');
-  const dailySignals = useRecords('dailySignals');
+  const activeDates = useActiveDates();
   const localDate = useLocalDate();
 
   const activityOptions = useMemo(() => {
-    const activeDates = listActiveDates({ flowSessions, dailySignals });
     const streakDayCount = isStreakVisible ? calculateStreak({ activeDates, localDate }) : 0;
     const flowCount = flowSessions.filter((session) => session.state === 'completed').length;
     return [
       { id: 'streak', title: t('streak'), metric: 'streak', count: streakDayCount },
       { id: 'flows', title: t('flows'), metric: 'flows', count: flowCount },
     ];
-  }, [flowSessions, dailySignals, isStreakVisible, localDate, t]);
+  }, [flowSessions, activeDates, isStreakVisible, localDate, t]);
 
   const trackOptions = tracks.map(({ quitPlan, title, currentDayCount }) => ({
     id: quitPlan?.id ?? 'active_days',

@@ -9,7 +9,7 @@ import { Icon, MIN_TARGET_SIZE, Row, SPACING, Text, Touchable } from '../ui';
 function ReplyControl({ icon, label, isActive = false, onPress }) {
   const color = isActive ? 'accentText' : 'textSecondary';
   return (
-    <Touchable label={label} onPress={onPress} style={styles.control}>
+    <Touchable isSmall label={label} onPress={onPress} style={styles.control}>
       <Icon name={icon} size={16} color={color} />
       <Text variant={isActive ? 'captionStrong' : 'caption'} color={color}>
         {label}

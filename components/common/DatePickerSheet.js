@@ -42,6 +42,7 @@ function Calendar({ value, minDate = '1970-01-01', maxDate = '9999-12-31', onCha
     const isSelected = date === value;
     return (
       <Touchable
+        isSmall
         key={date}
         label={formatDate(date)}
         role="radio"

@@ -14,6 +14,7 @@ export function RatingCard({ label, scale, hasFaces = false, value, onChange }) 
     const color = isSelected ? 'onPrimary' : 'text';
     return (
       <Touchable
+        isSmall
         key={level}
         role="radio"
         label={t('form.ratingOption', { label, level, description: describeLevel(level) })}

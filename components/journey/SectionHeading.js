@@ -9,7 +9,7 @@ export function SectionHeading({ title, link }) {
         {title}
       </Text>
       {link && (
-        <Touchable label={link.label} onPress={link.onPress} style={styles.link}>
+        <Touchable isSmall label={link.label} onPress={link.onPress} style={styles.link}>
           <Text variant="captionStrong" color="textSecondary">
             {link.text}
           </Text>

@@ -48,6 +48,7 @@ function TabButton({ routeName, position, isSelected, hasUnread, onPress }) {
   const label = t(`tabs.${routeName}`);
   return (
     <Touchable
+      isSmall
       label={label}
       role="tab"
       aria-selected={isSelected}

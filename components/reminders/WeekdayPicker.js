@@ -31,6 +31,7 @@ export function WeekdayPicker({ days, error, onChange }) {
           const isSelected = days.includes(day);
           return (
             <Touchable
+              isSmall
               key={day}
               role="checkbox"
               label={formatWeekday(day, 'weekday')}

@@ -45,7 +45,7 @@ export function Button({
 export function IconButton({ icon, isPrimary = false, style, ...props }) {
   const styles = useStyles(buildStyles);
   return (
-    <Touchable style={[styles.iconButton, isPrimary && styles.primary, style]} {...props}>
+    <Touchable isSmall style={[styles.iconButton, isPrimary && styles.primary, style]} {...props}>
       <Icon name={icon} color={isPrimary ? 'onPrimary' : 'text'} />
     </Touchable>
   );

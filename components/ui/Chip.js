@@ -11,6 +11,7 @@ export function Chip({ label, icon, isSelected, role = 'checkbox', style, ...pro
   const iconName = isSelected ? 'check' : icon;
   return (
     <Touchable
+      isSmall
       label={label}
       role={role}
       aria-checked={isSelected}

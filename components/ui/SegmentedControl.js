@@ -14,6 +14,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
         const isSelected = option.value === value;
         return (
           <Touchable
+            isSmall
             key={option.value}
             label={option.label}
             role="radio"

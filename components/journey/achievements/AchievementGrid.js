@@ -16,7 +16,12 @@ function AchievementCell({ achievement, width, onPress }) {
     : t('achievements.progress', { count, targetCount });
 
   return (
-    <Touchable label={`${title}, ${status}`} onPress={onPress} style={[styles.cell, { width }]}>
+    <Touchable
+      isSmall
+      label={`${title}, ${status}`}
+      onPress={onPress}
+      style={[styles.cell, { width }]}
+    >
       <AchievementBadge achievement={achievement} />
       <Text
         variant="captionStrong"

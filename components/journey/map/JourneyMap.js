@@ -49,6 +49,7 @@ function MilestoneButton({ node, milestoneState: { threshold, status }, onPress 
   const position = { left: node.x - MIN_TARGET_SIZE / 2, top: node.y - MIN_TARGET_SIZE / 2 };
   return (
     <Touchable
+      isSmall
       label={t(`map.nodes.${status}`, { threshold })}
       onPress={() => onPress(threshold)}
       style={[styles.milestoneButton, position]}

@@ -6,6 +6,7 @@ export { BrandMark } from './BrandMark';
 export { Button, IconButton } from './Button';
 export { Card, LandscapeCard } from './Card';
 export { Chip } from './Chip';
+export { Deferred } from './Deferred';
 export { buildCirclePath, DRAWINGS } from './drawings';
 export { EmptyState } from './EmptyState';
 export { FaceIcon } from './FaceIcon';

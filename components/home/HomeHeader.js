@@ -5,12 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../stores/recordHooks';
 import { useFormatters } from '../common/useFormatters';
-import { Column, IconButton, Row, SPACING, Text, useIsTallWindow } from '../ui';
+import {
+  Column,
+  Deferred,
+  IconButton,
+  Row,
+  SPACING,
+  Text,
+  TEXT_STYLES,
+  useIsTallWindow,
+} from '../ui';
+
+// The first Intl.DateTimeFormat of a launch loads the locale's data, which Home must not wait for.
+function LongDate({ now }) {
+  return useFormatters().formatDate(getLocalDate(now), 'long');
+}
 
 export function HomeHeader({ now }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
   const { displayName } = useProfile();
   const isTall = useIsTallWindow();
   const greeting = t(`greetings.${getDayPeriod(getLocalTime(now))}`);
@@ -18,8 +31,14 @@ export function HomeHeader({ now }) {
   return (
     <Row style={styles.header}>
       <Column isFlexible>
-        <Text variant="caption" color="textSecondary">
-          {displayName ? greeting : formatDate(getLocalDate(now), 'long')}
+        <Text variant="caption" color="textSecondary" style={styles.caption}>
+          {displayName ? (
+            greeting
+          ) : (
+            <Deferred>
+              <LongDate now={now} />
+            </Deferred>
+          )}
         </Text>
         <Text variant={isTall ? 'title' : 'heading'} role="heading" numberOfLines={2}>
           {displayName ?? greeting}
@@ -40,5 +59,6 @@ export function HomeHeader({ now }) {
 }
 
 const styles = StyleSheet.create({
+  caption: { minHeight: TEXT_STYLES.caption.lineHeight },
   header: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
 });

@@ -2,13 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../stores/recordHooks';
 import { CommunityPulse } from '../common/CommunityPulse';
+import { HistoryGuard } from '../common/HistoryGuard';
 import { WidgetSuggestion } from '../common/WidgetSuggestion';
-import { DRAWINGS, useOpenPanicFlow } from '../ui';
+import { DRAWINGS, Skeleton, useOpenPanicFlow } from '../ui';
 import { HeroCard } from './HeroCard';
 import { ProgressCards } from './ProgressCards';
 import { PromptCard } from './PromptCard';
 import { Shortcuts } from './Shortcuts';
 import { TodayCard } from './TodayCard';
+
+function RecoveryCards({ localDate }) {
+  return (
+    <>
+      <TodayCard localDate={localDate} />
+      <ProgressCards localDate={localDate} />
+      <CommunityPulse />
+      <WidgetSuggestion />
+      <Shortcuts />
+    </>
+  );
+}
 
 export function MemberHome({ localDate }) {
   const { t } = useTranslation('home');
@@ -33,11 +46,9 @@ export function MemberHome({ localDate }) {
           onPress={() => navigation.navigate('Onboarding')}
         />
       )}
-      <TodayCard localDate={localDate} />
-      <ProgressCards localDate={localDate} />
-      <CommunityPulse />
-      <WidgetSuggestion />
-      <Shortcuts />
+      <HistoryGuard fallback={<Skeleton heights={[140, 150]} />}>
+        <RecoveryCards localDate={localDate} />
+      </HistoryGuard>
     </>
   );
 }

@@ -37,10 +37,14 @@ function RootStack() {
         ...(isMotionReduced && { animation: 'fade' }),
       }}
     >
-      {STACK_ROUTES.map(({ isPublic, ...route }) => (
+      {STACK_ROUTES.map(({ isPublic, hasLoadingState, ...route }) => (
         <Stack.Screen
           key={route.name}
-          layout={({ children }) => <ScreenGuard isPublic={isPublic}>{children}</ScreenGuard>}
+          layout={({ children }) => (
+            <ScreenGuard isPublic={isPublic} hasLoadingState={hasLoadingState}>
+              {children}
+            </ScreenGuard>
+          )}
           {...route}
         />
       ))}

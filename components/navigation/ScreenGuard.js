@@ -1,6 +1,6 @@
 import { useStores } from '../../contexts/StoresContext';
 import { useIsAppLocked } from '../../stores/deviceHooks';
-import { useIsHistoryLoaded } from '../../stores/recordHooks';
+import { HistoryGuard } from '../common/HistoryGuard';
 import { LockScreen } from '../settings/LockScreen';
 import { Column } from '../ui';
 import { ScreenVisibilityContext } from '../ui/SheetHost';
@@ -8,9 +8,8 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { ErrorScreen } from './ErrorScreen';
 import { LoadingScreen } from './LoadingScreen';
 
-function PrivateContent({ children }) {
+function PrivateContent({ hasLoadingState, children }) {
   const isLocked = useIsAppLocked();
-  const isHistoryLoaded = useIsHistoryLoaded();
   const { accountId } = useStores();
 
   // Locked content is hidden but stays mounted, so that a half-written form survives the lock.
@@ -19,7 +18,11 @@ function PrivateContent({ children }) {
       {isLocked && <LockScreen />}
       <ScreenVisibilityContext value={!isLocked}>
         <Column key={accountId} isFlexible style={isLocked && { display: 'none' }}>
-          {isHistoryLoaded ? children : <LoadingScreen />}
+          {hasLoadingState ? (
+            children
+          ) : (
+            <HistoryGuard fallback={<LoadingScreen />}>{children}</HistoryGuard>
+          )}
         </Column>
       </ScreenVisibilityContext>
     </>
@@ -27,10 +30,14 @@ function PrivateContent({ children }) {
 }
 
 /** Wraps every screen of the root stack. A private screen mounts anew for each account. */
-export function ScreenGuard({ isPublic, children }) {
+export function ScreenGuard({ isPublic, hasLoadingState, children }) {
   return (
     <ErrorBoundary renderFallback={(retry) => <ErrorScreen onRetry={retry} />}>
-      {isPublic ? children : <PrivateContent>{children}</PrivateContent>}
+      {isPublic ? (
+        children
+      ) : (
+        <PrivateContent hasLoadingState={hasLoadingState}>{children}</PrivateContent>
+      )}
     </ErrorBoundary>
   );
 }

@@ -1,20 +1,34 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HistoryGuard } from '../common/HistoryGuard';
+import { ScreenWithoutKeyboard, Skeleton } from '../ui';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ErrorScreen } from './ErrorScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
-function TabScreenLayout({ children }) {
+function LoadingTab() {
+  return (
+    <ScreenWithoutKeyboard>
+      <Skeleton heights={[52, 230, 120, 140]} />
+    </ScreenWithoutKeyboard>
+  );
+}
+
+function TabScreenLayout({ hasLoadingState, children }) {
   const insets = useSafeAreaInsets();
   // The tab bar covers the bottom inset.
   const screenInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   return (
     <SafeAreaInsetsContext value={screenInsets}>
       <ErrorBoundary renderFallback={(retry) => <ErrorScreen onRetry={retry} />}>
-        {children}
+        {hasLoadingState ? (
+          children
+        ) : (
+          <HistoryGuard fallback={<LoadingTab />}>{children}</HistoryGuard>
+        )}
       </ErrorBoundary>
     </SafeAreaInsetsContext>
   );
@@ -27,7 +41,11 @@ export function TabNavigator() {
       screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Home" getComponent={() => require('../home/HomeScreen').HomeScreen} />
+      <Tab.Screen
+        name="Home"
+        layout={({ children }) => <TabScreenLayout hasLoadingState>{children}</TabScreenLayout>}
+        getComponent={() => require('../home/HomeScreen').HomeScreen}
+      />
       <Tab.Screen
         name="AiChat"
         getComponent={() => require('../aiChat/AiChatScreen').AiChatScreen}

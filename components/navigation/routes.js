@@ -17,11 +17,16 @@ import { whyVideoRoutes } from '../whyVideo/routes';
 import { widgetsRoutes } from '../widgets/routes';
 
 /**
- * Every screen of the root stack, as `{ name, getComponent, options?, isPublic? }`. A public screen
- * opens without the app lock and before the history has loaded, so it must hide personal data itself.
+ * Every screen of the root stack, as the props of Stack.Screen and two optional flags. A screen with
+ * `hasLoadingState` opens before the history has loaded. One with `isPublic` also opens without the
+ * app lock, so it must hide personal data itself.
  */
 export const STACK_ROUTES = [
-  { name: 'Tabs', getComponent: () => require('./TabNavigator').TabNavigator },
+  {
+    name: 'Tabs',
+    hasLoadingState: true,
+    getComponent: () => require('./TabNavigator').TabNavigator,
+  },
   ...accountRoutes,
   ...aiChatRoutes,
   ...circlesRoutes,

@@ -10,7 +10,7 @@ test('a screen that throws while rendering', async ({ page }) => {
   await captureScreen(page, 'navigation-error');
 });
 
-test('a screen that waits for the history', async ({ page }) => {
+test('screens that wait for the history', async ({ page }) => {
   // The preview assigns window.leeward before the app reads its storage.
   await page.addInitScript(() => {
     let preview;
@@ -29,5 +29,10 @@ test('a screen that waits for the history', async ({ page }) => {
     records: { profiles: [buildProfile()], flowSessions: [buildFlowSession()] },
   });
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, 'home-loading');
+  await page.getByRole('tab', { name: 'Journey' }).click();
+  await captureScreen(page, 'navigation-loading-tab');
+  await navigateTo(page, 'Stats');
+  await page.getByRole('button', { name: 'Open Panic Flow' }).waitFor();
   await captureScreen(page, 'navigation-loading');
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeStorage } from '../../dev/fakes/storage';
 import { buildStorageItems } from '../../dev/storageItems';
 import { buildFlowSession, buildProfile } from '../../domain/tests/recordBuilders';
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, pressControl, renderApp } from '../support/renderApp';
 
 function createStorageWithStalledHistory() {
   const records = { profiles: [buildProfile()], flowSessions: [buildFlowSession()] };
@@ -12,10 +12,35 @@ function createStorageWithStalledHistory() {
   return { ...storage, getItem };
 }
 
-it('opens Panic Flow while the history is still loading', async () => {
-  await renderApp({ services: { storage: createStorageWithStalledHistory() } });
+describe('while the history is still loading', () => {
+  it('opens Panic Flow from Home', async () => {
+    await renderApp({ services: { storage: createStorageWithStalledHistory() } });
 
-  await pressButton('Open Panic Flow');
+    await pressButton('Start Panic Flow');
 
-  expect(screen.getByRole('heading', { name: 'Breathe in' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Breathe in' })).toBeOnTheScreen();
+  });
+
+  it('opens Panic Flow from a screen that waits for it', async () => {
+    await renderApp({ services: { storage: createStorageWithStalledHistory() }, route: ['Stats'] });
+
+    await pressButton('Open Panic Flow');
+
+    expect(screen.getByRole('heading', { name: 'Breathe in' })).toBeOnTheScreen();
+  });
+
+  it('does not ask for a Daily Signal that the history may already hold', async () => {
+    await renderApp({ services: { storage: createStorageWithStalledHistory() } });
+
+    expect(screen.queryByText('Daily Signal')).not.toBeOnTheScreen();
+  });
+
+  it('shows a loading state in place of the Journey', async () => {
+    await renderApp({ services: { storage: createStorageWithStalledHistory() } });
+
+    await pressControl('tab', 'Journey');
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Journey' })).not.toBeOnTheScreen();
+  });
 });

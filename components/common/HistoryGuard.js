@@ -1,0 +1,7 @@
+import { useDeferredValue } from 'react';
+import { useIsHistoryLoaded } from '../../stores/recordHooks';
+
+/** Renders `fallback` until the history has loaded. A tap can interrupt the render that follows. */
+export function HistoryGuard({ fallback, children }) {
+  return useDeferredValue(useIsHistoryLoaded()) ? children : fallback;
+}

@@ -21,7 +21,8 @@ export async function findSession(database, { tokenHash, now }) {
   const { rows } = await database.query({
     name: 'findSession',
     text: `SELECT sessions.id, user_id AS "userId", expires_at AS "expiresAt",
-             token_hash <> $1 AS "isNextToken", last_sequence_number AS "lastSequenceNumber"
+             token_hash <> $1 AS "isNextToken", last_sequence_number AS "lastSequenceNumber",
+             lost_cursor_ranges AS "lostCursorRanges"
            FROM sessions JOIN users ON users.id = user_id
            WHERE (token_hash = $1 OR next_token_hash = $1)
              AND expires_at > $2 AND deleted_at IS NULL`,

@@ -31,8 +31,8 @@ export async function startSession({ database, clock }, { email, deviceId, devic
 }
 
 /**
- * Returns the session `{ id, userId, expiresAt, lastSequenceNumber }` of `token`. Throws a 401
- * HttpError whose code is "unauthorized" or "account_deleted".
+ * Returns the session `{ id, userId, expiresAt, lastSequenceNumber, lostCursorRanges }` of `token`.
+ * Throws a 401 HttpError whose code is "unauthorized" or "account_deleted".
  */
 export async function authenticateToken({ database, clock }, token) {
   const tokenHash = hashText(token);

@@ -15,6 +15,21 @@ const bodySchema = syncRequestSchema.transform(({ cursor, changes }) => ({
   ...validateChanges(changes),
 }));
 
+// Either refusal follows a restore of the database from a backup. The phone then pushes everything.
+function assertIssuedCursor(cursor, { lastSequenceNumber, lostCursorRanges }) {
+  if (cursor > lastSequenceNumber) {
+    const message = `cursor must be at most ${lastSequenceNumber}, received ${cursor}`;
+    throw new HttpError(409, 'cursor_invalid', message);
+  }
+  if (lostCursorRanges.some(([after, before]) => cursor > after && cursor < before)) {
+    throw new HttpError(
+      409,
+      'cursor_invalid',
+      `cursor ${cursor} is later than the restored backup`,
+    );
+  }
+}
+
 export async function registerSyncRoutes(app, { services }) {
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
@@ -24,15 +39,9 @@ export async function registerSyncRoutes(app, { services }) {
       bodyLimit: MAX_SYNC_BODY_BYTES,
       schema: { body: bodySchema, response: { 200: syncResponseSchema } },
     },
-    async ({
-      session: { userId, lastSequenceNumber },
-      body: { cursor, validChanges, rejections },
-    }) => {
-      // This follows a restore of the database from a backup. The phone then pushes everything.
-      if (cursor > lastSequenceNumber) {
-        const message = `cursor must be at most ${lastSequenceNumber}, received ${cursor}`;
-        throw new HttpError(409, 'cursor_invalid', message);
-      }
+    async ({ session, body: { cursor, validChanges, rejections } }) => {
+      assertIssuedCursor(cursor, session);
+      const { userId } = session;
       const result = await syncChanges(services, { userId, cursor, changes: validChanges });
       return { ...result, rejections: [...rejections, ...result.rejections] };
     },

@@ -6,6 +6,7 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.
 const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
+const PAGE_ROW_COUNT = 500;
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 
 // Rows use the representations of domain/: `YYYY-MM-DD` dates, ISO 8601 instants and numbers.
@@ -55,6 +56,18 @@ export async function runInTransaction(database, operation) {
     await client.query('ROLLBACK').then(() => client.release(), client.release);
     throw error;
   }
+}
+
+/**
+ * Yields each non-empty result of `listPage({ previousRow, limit })`, which resolves to the rows that
+ * follow `previousRow`. A slow consumer holds one page in memory and no connection.
+ */
+export async function* iteratePages(listPage) {
+  let rows;
+  do {
+    rows = await listPage({ previousRow: rows?.at(-1), limit: PAGE_ROW_COUNT });
+    if (rows.length > 0) yield rows;
+  } while (rows.length === PAGE_ROW_COUNT);
 }
 
 /** Applies pending migrations. Instances that start together wait for each other. */

@@ -1,13 +1,18 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { listAllMessages } from '../src/ai/messageRepository.js';
 import { createAiTestServer, createAiUser } from './support/aiServer.js';
 
 const server = await createAiTestServer();
 
 const getConversationUrl = (user) => `/v1/ai/conversations/${user.conversationId}`;
-const countMessages = async (user) =>
-  (await listAllMessages(server.services.database, user.id)).length;
+
+async function countMessages(user) {
+  const { rowCount } = await server.services.database.query(
+    'SELECT FROM ai_messages WHERE user_id = $1',
+    [user.id],
+  );
+  return rowCount;
+}
 
 async function createUserWithExchange() {
   const user = await createAiUser(server);

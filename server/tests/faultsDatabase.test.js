@@ -10,7 +10,7 @@ import { buildChange, syncChanges } from './support/account.js';
 import { createTestCircle, fetchTexts } from './support/circles.js';
 import {
   createPresentTimeServer,
-  interruptWrite,
+  interruptStatement,
   pushChanges,
   sendAppRequest,
   waitUntil,
@@ -76,9 +76,9 @@ describe('a server process that loses PostgreSQL', { timeout: 300_000 }, () => {
       buildChange('flowSessions', buildFlowSession()),
       buildChange('preferences', buildPreferences()),
     ];
-    await interruptWrite(server, {
+    await interruptStatement(server, {
       tableName: 'preferences',
-      startWrite: () => pushChanges(instance, user, changes),
+      startStatement: () => pushChanges(instance, user, changes),
       injectFault: startOutage,
     });
     await endOutage();
@@ -92,9 +92,9 @@ describe('a server process that loses PostgreSQL', { timeout: 300_000 }, () => {
     const { circle, owner, member } = await createTestCircle(server);
     const frame = { type: 'message', id: randomUUID(), circleId: circle.id, text: 'Hello' };
     const client = await joinCircleClient(instance.url, owner.token);
-    await interruptWrite(server, {
+    await interruptStatement(server, {
       tableName: 'circle_messages',
-      startWrite: () => client.socket.send(JSON.stringify(frame)),
+      startStatement: () => client.socket.send(JSON.stringify(frame)),
       injectFault: startOutage,
     });
     await endOutage();
@@ -104,12 +104,25 @@ describe('a server process that loses PostgreSQL', { timeout: 300_000 }, () => {
     assert.deepEqual(await fetchTexts(member, circle), ['Hello']);
   });
 
+  it('fails an export that it has begun to send', async () => {
+    const { token } = await createTestUser(server);
+
+    const error = await interruptStatement(server, {
+      tableName: 'saved_quotes',
+      lockMode: 'ACCESS EXCLUSIVE',
+      startStatement: () => sendAppRequest(instance, { path: '/v1/account/export', token }),
+      injectFault: startOutage,
+    });
+
+    assert.equal(error.code, 'network_error');
+  });
+
   it('runs jobs again after an outage that interrupted one', async () => {
     const user = await createTestUser(server);
     const workerStop = instance.waitForLog(/job worker is not running/);
-    await interruptWrite(server, {
+    await interruptStatement(server, {
       tableName: 'pulse_stats',
-      startWrite: () => enqueueJob('compute_pulse'),
+      startStatement: () => enqueueJob('compute_pulse'),
       injectFault: startOutage,
     });
     await workerStop;

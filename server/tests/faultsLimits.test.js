@@ -76,6 +76,21 @@ describe('a server process with a 160 MB heap', { timeout: 300_000 }, () => {
     assert.deepEqual(await sendAppRequest(instance, { path: '/health' }), { status: 'ok' });
   });
 
+  it('completes 20 concurrent exports of 10,000 long records', async () => {
+    const flowSessions = Array.from({ length: 10_000 }, () =>
+      buildFlowSession({ note: 'é—'.repeat(500) }),
+    );
+    const { token } = await createTestUser(server, { records: { flowSessions } });
+    async function countExportedSessions() {
+      const body = await sendAppRequest(instance, { path: '/v1/account/export', token });
+      return body.records?.flowSessions.length;
+    }
+
+    const sessionCounts = await Promise.all(Array.from({ length: 20 }, countExportedSessions));
+
+    assert.deepEqual(sessionCounts, Array(20).fill(10_000));
+  });
+
   const aiFields = { conversationId: UUID, aiConsent: true, aiDataSharing: true };
   for (const [path, field, body] of [
     ['/v1/circles', 'name', { id: UUID, name: 'a'.repeat(41) }],

@@ -9,7 +9,7 @@ import { buildChange, syncChanges } from './support/account.js';
 import { createTestCircle, fetchTexts, listReceivedTexts, waitForText } from './support/circles.js';
 import {
   createPresentTimeServer,
-  interruptWrite,
+  interruptStatement,
   pushChanges,
   waitUntil,
 } from './support/faults.js';
@@ -40,9 +40,9 @@ describe('a server process that restarts after SIGKILL', { timeout: 600_000 }, (
       buildChange('dailySignals', buildDailySignal()),
     ];
     await pushChanges(instance, user, [acknowledgedChange]);
-    await interruptWrite(server, {
+    await interruptStatement(server, {
       tableName: 'daily_signals',
-      startWrite: () => pushChanges(instance, user, interruptedChanges),
+      startStatement: () => pushChanges(instance, user, interruptedChanges),
       injectFault: killAndRestartProcess,
     });
 
@@ -57,9 +57,9 @@ describe('a server process that restarts after SIGKILL', { timeout: 600_000 }, (
     const frame = { type: 'message', id: randomUUID(), circleId: circle.id, text: 'Interrupted' };
     const client = await joinCircleClient(instance.url, owner.token);
     await client.sendText(circle.id, 'Acknowledged');
-    await interruptWrite(server, {
+    await interruptStatement(server, {
       tableName: 'circle_messages',
-      startWrite: () => client.socket.send(JSON.stringify(frame)),
+      startStatement: () => client.socket.send(JSON.stringify(frame)),
       injectFault: killAndRestartProcess,
     });
 

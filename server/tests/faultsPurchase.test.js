@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import { MINUTE_MS } from '@leeward/domain/localDate';
 import { startServerProcess } from '../../dev/serverProcess.js';
 import { createBillingServer, redeemReceipt } from './support/billingServer.js';
-import { interruptWrite, sendAppRequest } from './support/faults.js';
+import { interruptStatement, sendAppRequest } from './support/faults.js';
 import { createTestUser, runJob } from './support/testServer.js';
 
 const server = await createBillingServer();
@@ -30,9 +30,9 @@ async function startPurchase(context) {
 describe('a purchase whose server process receives SIGKILL', { timeout: 300_000 }, () => {
   it('is stored once when the phone sends its receipt again', async (context) => {
     const { user, body, sendReceipt, killProcess } = await startPurchase(context);
-    await interruptWrite(server, {
+    await interruptStatement(server, {
       tableName: 'entitlements',
-      startWrite: sendReceipt,
+      startStatement: sendReceipt,
       injectFault: killProcess,
     });
 

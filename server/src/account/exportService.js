@@ -4,15 +4,15 @@ import { listSessions } from '../auth/repository.js';
 import { exportBillingData } from '../billing/accountData.js';
 import { exportCircleData } from '../circles/accountData.js';
 import { exportModerationData } from '../moderation/accountData.js';
-import { listRecords } from '../sync/repository.js';
+import { iterateRecords } from '../sync/repository.js';
 import { findUser } from './repository.js';
 
-/** Resolves to everything that the server holds about `userId`. */
+/** Resolves to everything that the server holds about `userId`. A long list is an iterator of pages. */
 export async function exportAccount(services, userId) {
   const { clock, database } = services;
   const records = {};
   for (const collection of COLLECTIONS) {
-    records[collection] = await listRecords(database, { userId, collection });
+    records[collection] = iterateRecords(database, { userId, collection });
   }
   return {
     user: await findUser(database, userId),

@@ -1,10 +1,14 @@
-import { deleteAllConversations, listAllMessages, listConversations } from './messageRepository.js';
+import {
+  deleteAllConversations,
+  listConversations,
+  iterateAllMessages,
+} from './messageRepository.js';
 import { listUsage } from './quotaRepository.js';
 
 export async function exportAiData({ database }, userId) {
   return {
     conversations: await listConversations(database, { userId }),
-    messages: await listAllMessages(database, userId),
+    messages: iterateAllMessages(database, userId),
     usage: await listUsage(database, userId),
   };
 }

@@ -1,3 +1,5 @@
+import { iteratePages } from '../database.js';
+
 const MAX_TITLE_LENGTH = 120;
 
 const MESSAGE_COLUMNS_SQL = `
@@ -93,10 +95,13 @@ export async function listMessages(
   return rows;
 }
 
-export async function listAllMessages(database, userId) {
-  const { rows } = await database.query(
-    `SELECT ${MESSAGE_COLUMNS_SQL} FROM ai_messages WHERE user_id = $1 ORDER BY sequence_number`,
-    [userId],
-  );
-  return rows;
+export function iterateAllMessages(database, userId) {
+  return iteratePages(async ({ previousRow, limit }) => {
+    const { rows } = await database.query(
+      `SELECT ${MESSAGE_COLUMNS_SQL} FROM ai_messages
+       WHERE user_id = $1 AND sequence_number > $2 ORDER BY sequence_number LIMIT $3`,
+      [userId, previousRow?.sequenceNumber ?? 0, limit],
+    );
+    return rows;
+  });
 }

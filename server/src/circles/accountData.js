@@ -3,7 +3,7 @@ import { listCirclesOfUser } from './circleRepository.js';
 import { publishCirclesChange } from './events.js';
 import { invalidateCircleHistories, listMembers } from './memberRepository.js';
 import { leaveCircle } from './membershipService.js';
-import { deleteMessagesByAuthor, listMessagesByAuthor } from './messageRepository.js';
+import { deleteMessagesByAuthor, iterateMessagesByAuthor } from './messageRepository.js';
 import { findCircleUser, listBlocks } from './userRepository.js';
 
 /** Resolves to the user's own memberships, messages and blocks, and nothing that others wrote. */
@@ -13,7 +13,7 @@ export async function exportCircleData({ database }, userId) {
   return {
     rulesAcceptedAt,
     memberships: circles.map(({ inviteCode, inviteExpiresAt, ...membership }) => membership),
-    messages: await listMessagesByAuthor(database, userId),
+    messages: iterateMessagesByAuthor(database, userId),
     blocks: await listBlocks(database, userId),
   };
 }

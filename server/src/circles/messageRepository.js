@@ -1,4 +1,5 @@
 import { MAX_UNREAD_COUNT } from '@leeward/domain/circles';
+import { iteratePages } from '../database.js';
 
 // These fragments refer to the table aliases `message` and `member`.
 const MESSAGE_COLUMNS = `message.id, message.circle_id AS "circleId",
@@ -117,13 +118,16 @@ export async function listLastMessages(database, userId) {
   return rows;
 }
 
-export async function listMessagesByAuthor(database, authorId) {
-  const { rows } = await database.query(
-    `SELECT ${MESSAGE_COLUMNS} FROM circle_messages message
-     WHERE author_id = $1 ORDER BY circle_id, sequence_number`,
-    [authorId],
-  );
-  return rows;
+export function iterateMessagesByAuthor(database, authorId) {
+  return iteratePages(async ({ previousRow, limit }) => {
+    const { rows } = await database.query(
+      `SELECT ${MESSAGE_COLUMNS} FROM circle_messages message
+       WHERE author_id = $1 AND ($2::uuid IS NULL OR (circle_id, sequence_number) > ($2, $3))
+       ORDER BY circle_id, sequence_number LIMIT $4`,
+      [authorId, previousRow?.circleId, previousRow?.sequenceNumber, limit],
+    );
+    return rows;
+  });
 }
 
 export async function deleteCards(database, { circleId, userId }) {

@@ -1,3 +1,4 @@
+import { iteratePages } from '../database.js';
 import { RECORD_TABLES, toRecord, toRow } from './recordTables.js';
 
 // Takes $1 user id, $2 collection, $3 record ids and $4 timestamps. It locks the user's row, gives
@@ -119,12 +120,18 @@ export async function listChangesInCollections(database, { userId, collections }
   return rows.map(toChange);
 }
 
-/** Resolves to every record that `userId` has in `collection`, in the shape of its schema. */
-export async function listRecords(database, { userId, collection }) {
+/** Resolves to the records of `userId` in `collection`, by id. `afterId` and `limit` are optional. */
+export async function listRecords(database, { userId, collection, afterId = '', limit = null }) {
   const { rows } = await database.query(
     `SELECT to_json(stored) AS row FROM ${RECORD_TABLES[collection].tableName} stored
-     WHERE user_id = $1 ORDER BY id`,
-    [userId],
+     WHERE user_id = $1 AND id > $2 ORDER BY id LIMIT $3`,
+    [userId, afterId, limit],
   );
   return rows.map(({ row }) => toRecord(collection, row));
+}
+
+export function iterateRecords(database, { userId, collection }) {
+  return iteratePages(({ previousRow, limit }) =>
+    listRecords(database, { userId, collection, afterId: previousRow?.id, limit }),
+  );
 }

@@ -35,14 +35,17 @@ export function pushChanges(instance, { token }, changes) {
 }
 
 /**
- * Calls `injectFault` while the statement of `startWrite` waits for a lock on `tableName`. Resolves
- * to the result of `startWrite`.
+ * Calls `injectFault` while the statement of `startStatement` waits for a lock on `tableName`. Resolves
+ * to the result of `startStatement`. The default `lockMode` lets reads pass.
  */
-export async function interruptWrite({ services }, { tableName, startWrite, injectFault }) {
+export async function interruptStatement(
+  { services },
+  { tableName, lockMode = 'SHARE', startStatement, injectFault },
+) {
   const client = await services.database.connect();
   try {
-    await client.query(`BEGIN; LOCK TABLE ${tableName} IN SHARE MODE`);
-    const write = startWrite();
+    await client.query(`BEGIN; LOCK TABLE ${tableName} IN ${lockMode} MODE`);
+    const result = startStatement();
     await waitUntil(async () => {
       const { rowCount } = await client.query(
         'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
@@ -50,7 +53,7 @@ export async function interruptWrite({ services }, { tableName, startWrite, inje
       return rowCount > 0;
     });
     await injectFault();
-    return await write;
+    return await result;
   } finally {
     await client.query('ROLLBACK');
     client.release();

@@ -41,6 +41,17 @@ export async function seedCircleData(services, { free, premium, supporter }) {
 export async function registerCircleTestRoutes(app, { services }) {
   app.post('/dev/circles/sample', ({ body }) => seedCircleData(services, body));
 
+  app.post(
+    '/dev/circles/messages',
+    async ({ body: { circleId, authorId, messageCount } }, reply) => {
+      for (let number = 1; number <= messageCount; number += 1) {
+        const text = `Message ${number}`;
+        await postMessage(services, { id: randomUUID(), circleId, authorId, kind: 'text', text });
+      }
+      return reply.code(204).send();
+    },
+  );
+
   app.post('/dev/circles/backdated', ({ body: { userId, name, ageDays } }) =>
     createCircle(createPastServices(services, ageDays * DAY_MS), {
       id: randomUUID(),

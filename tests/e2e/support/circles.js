@@ -16,7 +16,11 @@ export async function createSampleCircle(page, ownerRecords) {
   const owner = await createMember(page, { displayName: 'Sam' }, ownerRecords);
   const member = await createMember(page, { displayName: 'Alex' });
   const supporter = await createMember(page, { displayName: 'Jo', role: 'supporter' });
-  const users = { free: owner, premium: member, supporter };
+  const users = {
+    free: { id: owner.id },
+    premium: { id: member.id },
+    supporter: { id: supporter.id },
+  };
   const circle = await owner.sendRequest('POST', '/dev/circles/sample', users);
   return { circle, owner, member, supporter };
 }

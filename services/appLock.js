@@ -1,4 +1,4 @@
-import * as LocalAuthentication from 'expo-local-authentication';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 import { runOptionalEffect } from './optionalEffect';
@@ -13,10 +13,10 @@ export function createAppLockService() {
      */
     async authenticateUser({ promptMessage }) {
       try {
-        const securityLevel = await LocalAuthentication.getEnrolledLevelAsync();
-        if (securityLevel === LocalAuthentication.SecurityLevel.NONE) return 'not_enrolled';
+        const securityLevel = await getEnrolledLevelAsync();
+        if (securityLevel === SecurityLevel.NONE) return 'not_enrolled';
 
-        const { success, error } = await LocalAuthentication.authenticateAsync({ promptMessage });
+        const { success, error } = await authenticateAsync({ promptMessage });
         if (success) return 'authenticated';
         return CANCELLATION_ERRORS.includes(error) ? 'cancelled' : 'failed';
       } catch {

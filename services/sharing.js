@@ -1,10 +1,10 @@
-import * as Clipboard from 'expo-clipboard';
+import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 export function createSharingService() {
   return {
     /** Opens the system's share sheet. */
     shareText: (message) => Share.share({ message }),
-    copyText: (text) => Clipboard.setStringAsync(text),
+    copyText: (text) => setStringAsync(text),
   };
 }

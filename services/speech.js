@@ -1,5 +1,10 @@
 import { setAudioModeAsync } from 'expo-audio';
-import * as Speech from 'expo-speech';
+import {
+  getAvailableVoicesAsync,
+  maxSpeechInputLength,
+  speak as startSpeech,
+  stop as stopSpeech,
+} from 'expo-speech';
 import { runOptionalEffect } from './optionalEffect';
 
 // `names` lists on-device iOS and Android voices in order of preference. Pitch and rate keep the
@@ -20,7 +25,7 @@ function splitText(text, maxLength) {
 
 async function resolveVoiceOptions(voiceId) {
   const { names, pitch, rate } = VOICE_PROFILES[voiceId];
-  const deviceVoices = await Speech.getAvailableVoicesAsync();
+  const deviceVoices = await getAvailableVoicesAsync();
   const [voice] = names.flatMap((name) => deviceVoices.filter((other) => other.name === name));
   return { language: 'en', voice: voice?.identifier, pitch, rate };
 }
@@ -28,7 +33,7 @@ async function resolveVoiceOptions(voiceId) {
 /** Resolves to whether the utterance reached its end. */
 function speakUtterance(text, options) {
   return new Promise((resolve, reject) => {
-    Speech.speak(text, {
+    startSpeech(text, {
       ...options,
       onDone: () => resolve(true),
       onStopped: () => resolve(false),
@@ -42,11 +47,11 @@ export function createSpeechService() {
 
   async function playRequest(request) {
     activeRequest = request;
-    await Speech.stop();
+    await stopSpeech();
     // In the default audio mode, and in that of the tones, the iOS silent switch mutes speech.
     await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: true });
     const options = await resolveVoiceOptions(request.voiceId);
-    for (const part of splitText(request.text, Speech.maxSpeechInputLength)) {
+    for (const part of splitText(request.text, maxSpeechInputLength)) {
       if (activeRequest !== request) return;
       const isComplete = await speakUtterance(part, options);
       if (!isComplete) return;
@@ -62,7 +67,7 @@ export function createSpeechService() {
 
     stop() {
       activeRequest = null;
-      return runOptionalEffect(Speech.stop);
+      return runOptionalEffect(stopSpeech);
     },
   };
 }

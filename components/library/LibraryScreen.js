@@ -1,6 +1,6 @@
 import { matchesFocus } from '@leeward/domain/libraryRecommendations';
 import { MAX_LABEL_LENGTH } from '@leeward/domain/limits';
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIBRARY_ITEMS, TOPICS } from '../../content/library/catalog';
 import { Column, IconButton, Row, Screen, SegmentedControl, StackHeader, TextField } from '../ui';
@@ -51,6 +51,9 @@ function FilteredItems({ filter }) {
 export function LibraryScreen({ navigation }) {
   const { t } = useTranslation('library');
   const [query, setQuery] = useState('');
+  // The first search builds the index and the risk patterns, which must not delay the typed text.
+  const searchedQuery = useDeferredValue(query);
+  const clearQuery = useCallback(() => setQuery(''), []);
   const [filter, setFilter] = useState('forYou');
 
   const bookmarksButton = (
@@ -63,8 +66,8 @@ export function LibraryScreen({ navigation }) {
   return (
     <Screen header={<StackHeader title={t('title')} actions={bookmarksButton} />}>
       <SearchField query={query} onChange={setQuery} />
-      {query.trim() ? (
-        <SearchResults query={query} onBrowse={() => setQuery('')} />
+      {searchedQuery.trim() ? (
+        <SearchResults query={searchedQuery} onBrowse={clearQuery} />
       ) : (
         <>
           <SegmentedControl

@@ -1,6 +1,6 @@
 import { buildSearchIndex, searchLibrary } from '@leeward/domain/librarySearch';
 import { classifyMessageRisk, isCrisisRisk } from '@leeward/domain/messageRisk';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findLibraryItem } from '../../content/library/catalog';
 import { listSearchDocuments } from '../../content/library/searchDocuments';
@@ -16,7 +16,7 @@ function useMatchingItems(query) {
   return searchLibrary({ index, query }).map(findLibraryItem);
 }
 
-export function SearchResults({ query, onBrowse }) {
+export const SearchResults = memo(function SearchResults({ query, onBrowse }) {
   const { t } = useTranslation('library', { keyPrefix: 'search' });
   const items = useMatchingItems(query);
   const resultCountText = t('resultCount', { count: items.length });
@@ -40,4 +40,4 @@ export function SearchResults({ query, onBrowse }) {
       )}
     </>
   );
-}
+});

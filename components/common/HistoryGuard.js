@@ -3,5 +3,7 @@ import { useIsHistoryLoaded } from '../../stores/recordHooks';
 
 /** Renders `fallback` until the history has loaded. A tap can interrupt the render that follows. */
 export function HistoryGuard({ fallback, children }) {
-  return useDeferredValue(useIsHistoryLoaded()) ? children : fallback;
+  const isLoaded = useIsHistoryLoaded();
+  const canMount = useDeferredValue(isLoaded);
+  return isLoaded && canMount ? children : fallback;
 }

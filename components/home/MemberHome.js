@@ -46,7 +46,7 @@ export function MemberHome({ localDate }) {
           onPress={() => navigation.navigate('Onboarding')}
         />
       )}
-      <HistoryGuard fallback={<Skeleton heights={[140, 150]} />}>
+      <HistoryGuard fallback={<Skeleton heights={[116, 140]} />}>
         <RecoveryCards localDate={localDate} />
       </HistoryGuard>
     </>

@@ -2,7 +2,7 @@ import { getBreathPhase } from '@leeward/domain/breathing';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Deferred, LandscapeBackdrop, ScreenWithoutKeyboard, useAnnouncement } from '../ui';
+import { LandscapeBackdrop, ScreenWithoutKeyboard, useAnnouncement } from '../ui';
 import { BreathingCircle } from './BreathingCircle';
 import { ExerciseHeading } from './ExerciseHeading';
 import { TimerControls } from './TimerControls';
@@ -44,7 +44,7 @@ export function BreathingExercise({
   );
   return (
     <LandscapeBackdrop horizonRatio={0.72} hasSun={false}>
-      <ScreenWithoutKeyboard header={header} footer={<Deferred>{footer}</Deferred>}>
+      <ScreenWithoutKeyboard header={header} footer={footer}>
         <ExerciseHeading
           title={t(`breathe.${guidanceKey}.title`)}
           subtitle={t(`breathe.${guidanceKey}.hint`)}
